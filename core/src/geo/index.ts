@@ -1,0 +1,3 @@
+export * from './coordinates';
+export * from './line';
+export * from './simplifyLine';

@@ -1,0 +1,7 @@
+export * from './api';
+export * from './course';
+export * from './format';
+export * from './geo';
+export * from './race';
+export * from './time';
+export * from './tracking';

@@ -1,0 +1,6 @@
+export * from './raceProgress';
+export * from './raceStatus';
+export * from './registrationStatus';
+export * from './runOutcome';
+export * from './splits';
+export * from './validity';

@@ -1,0 +1,88 @@
+import type { RaceResult, Run } from '../api';
+import { MS_PER_SECOND } from '../time';
+import {
+  getAveragePaceSecPerKm,
+  getEpochMsAtElapsed,
+  getPausedMs,
+  getRunTotals,
+  getTrackedDistanceM,
+  type RunTotals,
+  type Segment,
+  type TimingPlan,
+  type TrackingState,
+} from '../tracking';
+import { getRaceProgress } from './raceProgress';
+import { getStartWindowPhase, type StartWindow } from './raceStatus';
+import { getCheckpointSplits, getKilometreSplits, toOfficialSeconds } from './splits';
+import { getVerdict } from './validity';
+
+/** What timing a run needs to know of its race. */
+export interface RaceTiming extends StartWindow {
+  plan: TimingPlan;
+}
+
+/** The figures of a run. They contain no coordinate, so they outlive the track. */
+export type RunOutcome = RunTotals &
+  Pick<
+    Run,
+    | 'splits'
+    | 'passages'
+    | 'finishOrder'
+    | 'result'
+    | 'rejectionReasons'
+    | 'missingCheckpointOrders'
+  >;
+
+export function getPausedSeconds(segments: Segment[], elapsedMs: number): number {
+  return Math.round(getPausedMs(segments, elapsedMs) / MS_PER_SECOND);
+}
+
+function getRaceResult(finishElapsedMs: number, segments: Segment[], plan: TimingPlan): RaceResult {
+  const elapsedSeconds = toOfficialSeconds(finishElapsedMs);
+  const raceDistanceM = plan.checkpoints.at(-1)?.distanceFromStartM ?? 0;
+  return {
+    elapsedSeconds,
+    paceSecPerKm: getAveragePaceSecPerKm(elapsedSeconds * MS_PER_SECOND, raceDistanceM),
+    pausedSeconds: getPausedSeconds(segments, finishElapsedMs),
+  };
+}
+
+/** For a run that has ended, `state` is the return value of `finishTracking`. */
+export function getRunOutcome(
+  state: TrackingState,
+  { segments, movingMs, race }: { segments: Segment[]; movingMs: number; race: RaceTiming | null },
+): RunOutcome {
+  const totals = getRunTotals(getTrackedDistanceM(state), movingMs);
+  const freeRunOutcome = {
+    ...totals,
+    splits: getKilometreSplits(state, totals),
+    passages: [],
+    finishOrder: null,
+    result: null,
+    rejectionReasons: [],
+    missingCheckpointOrders: [],
+  };
+  if (!race) return freeRunOutcome;
+
+  const { plan } = race;
+  const progress = getRaceProgress(state, plan);
+  const hasStartedInWindow = getStartWindowPhase(race, getEpochMsAtElapsed(segments, 0)) === 'open';
+  const { isValid, ...rejection } = getVerdict(progress, plan, hasStartedInWindow);
+  const passages = progress.passages.map(({ order, elapsedMs }) => ({
+    order,
+    passedAt: new Date(getEpochMsAtElapsed(segments, elapsedMs)).toISOString(),
+    elapsedSeconds: toOfficialSeconds(elapsedMs),
+  }));
+  const outcome = {
+    ...freeRunOutcome,
+    ...rejection,
+    passages,
+    finishOrder: plan.checkpoints.length - 1,
+  };
+  if (!isValid || progress.finishElapsedMs === null) return outcome;
+  return {
+    ...outcome,
+    result: getRaceResult(progress.finishElapsedMs, segments, plan),
+    splits: getCheckpointSplits(progress.rankedElapsedMs, plan.checkpoints),
+  };
+}

@@ -1,0 +1,125 @@
+import { addPaceSample, type PaceSample } from './currentPace';
+import { filterPoint, type FilterResult, type FilterState, flushFilter } from './filter';
+import {
+  advanceMatcher,
+  createMatcher,
+  flushMatcher,
+  type MatcherState,
+  startMatcher,
+} from './matcher';
+import {
+  advanceOdometer,
+  closeChord,
+  getCoveredM,
+  getRecentSpeedMps,
+  type OdometerState,
+} from './odometer';
+import { getMovingMs } from './segments';
+import { isNewFix } from './selectTrackPoints';
+import type { TimingPlan } from './timingPlan';
+import type { Segment, Step, TrackPoint } from './types';
+import { getPausedMovementM } from './unobservedMovement';
+
+/** Everything derived from the points so far, as plain JSON. It contains recent coordinates. */
+export interface TrackingState {
+  /** The time of the last point reduced, whether or not the filter accepted it. */
+  lastPointT: number | null;
+  filter: FilterState;
+  odometer: OdometerState;
+  paceSamples: PaceSample[];
+  /** Never skips a checkpoint, so a chance visit to a later one cannot spoil a complete run. */
+  strictMatcher: MatcherState;
+  /** Continues after a missed checkpoint, so that only real misses are listed. */
+  skippingMatcher: MatcherState;
+  /** Summed over the pauses before the finish passage. */
+  pausedMovementM: number;
+}
+
+export interface TrackingContext {
+  segments: Segment[];
+  /** Null for a free run. */
+  plan: TimingPlan | null;
+}
+
+export function createTrackingState(): TrackingState {
+  return {
+    lastPointT: null,
+    filter: { reference: null, candidates: [] },
+    odometer: { distanceM: 0, anchor: null, recentPoints: [], kilometreElapsedMs: [] },
+    paceSamples: [],
+    strictMatcher: createMatcher(),
+    skippingMatcher: createMatcher(),
+    pausedMovementM: 0,
+  };
+}
+
+function reduceStep(state: TrackingState, step: Step, plan: TimingPlan | null): TrackingState {
+  const odometer = advanceOdometer(state.odometer, step);
+  const coveredM = getCoveredM(odometer);
+  const paceSamples = addPaceSample(state.paceSamples, step.to.elapsedMs, coveredM);
+  const isRacing = plan && state.strictMatcher.elapsedMsByOrder.length < plan.checkpoints.length;
+  if (!isRacing) return { ...state, odometer, paceSamples };
+
+  const previousPoint = state.odometer.recentPoints.at(-1) ?? null;
+  const startedMatcher = previousPoint ? null : startMatcher(step.to, plan);
+  const measuredStep = { ...step, coveredM, speedMps: getRecentSpeedMps(odometer) };
+  return {
+    ...state,
+    odometer,
+    paceSamples,
+    strictMatcher: advanceMatcher(startedMatcher ?? state.strictMatcher, measuredStep, plan, 0),
+    skippingMatcher: advanceMatcher(
+      startedMatcher ?? state.skippingMatcher,
+      measuredStep,
+      plan,
+      Infinity,
+    ),
+    pausedMovementM: state.pausedMovementM + getPausedMovementM(previousPoint, step.to),
+  };
+}
+
+function applyFilterResult(
+  state: TrackingState,
+  { filter, steps }: FilterResult,
+  plan: TimingPlan | null,
+): TrackingState {
+  return steps.reduce((current, step) => reduceStep(current, step, plan), { ...state, filter });
+}
+
+function reducePoint(
+  state: TrackingState,
+  point: TrackPoint,
+  context: TrackingContext,
+): TrackingState {
+  if (!isNewFix(point, state.lastPointT)) return state;
+  const elapsedMs = getMovingMs(context.segments, point.t);
+  const filterResult = filterPoint(state.filter, { ...point, elapsedMs });
+  return applyFilterResult({ ...state, lastPointT: point.t }, filterResult, context.plan);
+}
+
+/** Adds `points`, which are in time order. Points that `state` already covers are ignored. */
+export function reduceTrackPoints(
+  state: TrackingState,
+  points: TrackPoint[],
+  context: TrackingContext,
+): TrackingState {
+  return points.reduce((current, point) => reducePoint(current, point, context), state);
+}
+
+/**
+ * Settles what was waiting for later points: the last metres and a pending passage. Every segment
+ * must be closed. To add late points, reduce them into the state from before this call.
+ */
+export function finishTracking(
+  previous: TrackingState,
+  { segments, plan }: TrackingContext,
+): TrackingState {
+  const state = applyFilterResult(previous, flushFilter(previous.filter), plan);
+  const movingMs = getMovingMs(segments, Infinity);
+  return {
+    ...state,
+    odometer: closeChord(state.odometer),
+    strictMatcher: flushMatcher(state.strictMatcher, movingMs),
+    skippingMatcher: flushMatcher(state.skippingMatcher, movingMs),
+  };
+}
