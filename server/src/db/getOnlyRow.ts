@@ -1,0 +1,8 @@
+import type { QueryResult, QueryResultRow } from 'pg';
+
+/** For a statement that always returns exactly one row. */
+export function getOnlyRow<Row extends QueryResultRow>({ rows }: QueryResult<Row>): Row {
+  const [row] = rows;
+  if (!row || rows.length > 1) throw new Error(`Expected 1 row, received ${rows.length}`);
+  return row;
+}

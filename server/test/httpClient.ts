@@ -1,0 +1,35 @@
+export interface HttpReply {
+  status: number;
+  headers: Headers;
+  /** Parsed JSON, or the text of any other content type. */
+  body: any;
+}
+
+export type HttpClient = Record<
+  'get' | 'post' | 'put' | 'patch' | 'delete',
+  (path: string, body?: unknown) => Promise<HttpReply>
+>;
+
+export function createHttpClient(baseUrl: string, token?: string): HttpClient {
+  async function sendRequest(method: string, path: string, body?: unknown): Promise<HttpReply> {
+    const response = await fetch(baseUrl + path, {
+      method,
+      headers: {
+        'Content-Type': 'application/json',
+        ...(token && { Authorization: `Bearer ${token}` }),
+      },
+      body: JSON.stringify(body),
+    });
+    const { status, headers } = response;
+    const isJson = headers.get('Content-Type')?.includes('json');
+    return { status, headers, body: await (isJson ? response.json() : response.text()) };
+  }
+
+  return {
+    get: (path) => sendRequest('GET', path),
+    post: (path, body) => sendRequest('POST', path, body),
+    put: (path, body) => sendRequest('PUT', path, body),
+    patch: (path, body) => sendRequest('PATCH', path, body),
+    delete: (path) => sendRequest('DELETE', path),
+  };
+}
