@@ -1,0 +1,4 @@
+export * from './ListScreen';
+export * from './PagedListScreen';
+export * from './QueryView';
+export * from './ScrollScreen';

@@ -1,0 +1,10 @@
+import type { TFunction } from 'i18next';
+
+import { ApiError, NetworkError } from '../services/api/errors';
+
+/** Returns the text that the user sees for a failed action. */
+export function getErrorMessage(error: unknown, t: TFunction): string {
+  if (error instanceof ApiError) return error.message;
+  if (!(error instanceof NetworkError)) return t('common.errors.unexpected');
+  return error.isTimeout ? t('common.errors.timeout') : t('common.errors.offline');
+}

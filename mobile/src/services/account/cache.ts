@@ -1,0 +1,24 @@
+import type { KeyValueStorage } from '../device/storage';
+
+/** Keys with this prefix hold copies of server data, so a failure to read or write one is harmless. */
+export const CACHE_KEY_PREFIX = 'cache/';
+
+export async function readCachedJson<Value>(
+  storage: KeyValueStorage,
+  cacheKey: string,
+): Promise<Value | undefined> {
+  try {
+    const json = await storage.getItem(CACHE_KEY_PREFIX + cacheKey);
+    return json === null ? undefined : JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+}
+
+export async function writeCachedJson(
+  storage: KeyValueStorage,
+  cacheKey: string,
+  value: unknown,
+): Promise<void> {
+  await storage.setItem(CACHE_KEY_PREFIX + cacheKey, JSON.stringify(value)).catch(() => {});
+}

@@ -1,0 +1,131 @@
+import type { SignInReply, UpdateUserRequest, User } from '@chipless/core';
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { type ApiClient, createApiClient } from '../api/apiClient';
+import type { Device } from '../device';
+import { createScopedStorage } from './createScopedStorage';
+import type { KeyValueStorage } from '../device/storage';
+
+const PROFILE_KEY = 'profile';
+
+/** A user with the API client and the storage that belong to them alone. */
+export interface Account {
+  user: User;
+  api: ApiClient;
+  storage: KeyValueStorage;
+}
+
+export type SessionState =
+  /** `unavailable` means that storage could not be read, which is not the same as signed out. */
+  | { status: 'loading' | 'unavailable' | 'signedOut'; account: null }
+  /** `expired` follows a 401: Sign-in is shown, but the account's run and upload queue are kept. */
+  | { status: 'signedIn' | 'expired'; account: Account };
+
+export interface Session {
+  store: StoreApi<SessionState>;
+  /** For the sign-in routes. */
+  anonymousApi: ApiClient;
+  /** Reads the stored session unless it is loaded. Never rejects and never uses the network. */
+  restoreSession(): Promise<SessionState>;
+  openSession(reply: SignInReply): Promise<void>;
+  /** Forgets the token. Screens call `AccountActions.signOut`, which also ends an open run. */
+  closeSession(): Promise<void>;
+  updateUser(changes: UpdateUserRequest): Promise<void>;
+  refreshUser(): Promise<void>;
+}
+
+/** One secure-store value, so that a token is never paired with another user's id. */
+interface Credentials {
+  userId: string;
+  token: string | null;
+}
+
+export function createSession(
+  device: Pick<Device, 'apiUrl' | 'storage' | 'credentialStore'>,
+): Session {
+  const { apiUrl, credentialStore } = device;
+  const store = createStore<SessionState>(() => ({ status: 'loading', account: null }));
+  const mutex = new Mutex();
+
+  function getAccountStorage(userId: string): KeyValueStorage {
+    return createScopedStorage(device.storage, `${userId}/`);
+  }
+
+  function writeCredentials(credentials: Credentials): Promise<void> {
+    return credentialStore.writeCredentials(JSON.stringify(credentials));
+  }
+
+  async function expireSession(api: ApiClient): Promise<void> {
+    const { status, account } = store.getState();
+    if (status !== 'signedIn' || account.api !== api) return;
+    store.setState({ status: 'expired', account });
+    // If this write fails, the next launch receives the same 401.
+    await writeCredentials({ userId: account.user.id, token: null }).catch(() => {});
+  }
+
+  function createAccountState(user: User, token: string | null): SessionState {
+    const api: ApiClient = createApiClient({
+      baseUrl: apiUrl,
+      token,
+      onUnauthorized: () => void mutex.runExclusive(() => expireSession(api)),
+    });
+    return {
+      status: token === null ? 'expired' : 'signedIn',
+      account: { user, api, storage: getAccountStorage(user.id) },
+    };
+  }
+
+  async function readStoredState(): Promise<SessionState> {
+    const credentialsJson = await credentialStore.readCredentials();
+    if (credentialsJson === null) return { status: 'signedOut', account: null };
+    const { userId, token }: Credentials = JSON.parse(credentialsJson);
+    const profileJson = await getAccountStorage(userId).getItem(PROFILE_KEY);
+    // The iOS keychain outlives an uninstall, and the profile does not.
+    if (profileJson === null) return { status: 'signedOut', account: null };
+    return createAccountState(JSON.parse(profileJson), token);
+  }
+
+  async function replaceUser(requestUser: (api: ApiClient) => Promise<User>): Promise<void> {
+    const api = store.getState().account?.api;
+    if (!api) throw new Error('replaceUser requires an account');
+    const user = await requestUser(api);
+    await mutex.runExclusive(async () => {
+      const { account } = store.getState();
+      if (account?.user.id !== user.id) return;
+      store.setState({ account: { ...account, user } });
+      await account.storage.setItem(PROFILE_KEY, JSON.stringify(user));
+    });
+  }
+
+  return {
+    store,
+    anonymousApi: createApiClient({ baseUrl: apiUrl }),
+    restoreSession: () =>
+      mutex.runExclusive(async () => {
+        const { status } = store.getState();
+        if (status === 'loading' || status === 'unavailable') {
+          store.setState(
+            await readStoredState().catch((): SessionState => ({
+              status: 'unavailable',
+              account: null,
+            })),
+          );
+        }
+        return store.getState();
+      }),
+    openSession: ({ token, user }) =>
+      mutex.runExclusive(async () => {
+        await getAccountStorage(user.id).setItem(PROFILE_KEY, JSON.stringify(user));
+        await writeCredentials({ userId: user.id, token });
+        store.setState(createAccountState(user, token));
+      }),
+    closeSession: () =>
+      mutex.runExclusive(async () => {
+        await credentialStore.deleteCredentials();
+        store.setState({ status: 'signedOut', account: null });
+      }),
+    updateUser: (changes) => replaceUser((api) => api.updateUser(changes)),
+    refreshUser: () => replaceUser((api) => api.getUser()),
+  };
+}

@@ -1,0 +1,16 @@
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+export interface FilePicker {
+  /** Resolves to null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+}
+
+/** Opens the system's share sheet. */
+export interface SharingGateway {
+  shareText(text: string): Promise<void>;
+  shareFile(file: { name: string; mimeType: string; bytes: Uint8Array }): Promise<void>;
+}

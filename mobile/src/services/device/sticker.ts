@@ -1,0 +1,8 @@
+import type { View } from 'react-native';
+
+export interface StickerGateway {
+  /** Renders `view` to a PNG file with an alpha channel, and resolves to its URI. */
+  capturePng(view: View): Promise<string>;
+  saveToPhotos(uri: string): Promise<'saved' | 'permissionDenied'>;
+  sharePng(uri: string): Promise<void>;
+}

@@ -1,0 +1,6 @@
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
+
+export const radius = { sm: 8, md: 12, lg: 16, pill: 999 } as const;
+
+export const MIN_TOUCH_SIZE = 44;
+export const CONTROL_HEIGHT = 48;
