@@ -11,6 +11,7 @@ export * from './Field';
 export * from './Icon';
 export * from './IconButton';
 export * from './Input';
+export * from './Logo';
 export * from './Metric';
 export * from './Notice';
 export * from './ProgressBar';
