@@ -1,1 +1,3 @@
+export * from './dates';
 export * from './metrics';
+export * from './numbers';

@@ -1,0 +1,39 @@
+import { type LinePosition, MAX_ROUTE_POINT_COUNT } from '@chipless/core';
+import { type ReactNode, useMemo } from 'react';
+import { G, Path } from 'react-native-svg';
+
+import type { Camera } from '../../services/map/camera';
+import { createSvgPath } from '../../services/map/createSvgPath';
+
+const LINE_WIDTH = 4;
+export const OUTLINE_WIDTH = 7;
+
+interface RouteLineProps {
+  lines: LinePosition[][];
+  camera: Camera;
+  color: string;
+  outlineColor?: string;
+  maxPointCount?: number;
+}
+
+export function RouteLine({
+  lines,
+  camera,
+  color,
+  outlineColor,
+  maxPointCount = MAX_ROUTE_POINT_COUNT,
+}: RouteLineProps): ReactNode {
+  const path = useMemo(
+    () => createSvgPath(lines, camera, maxPointCount),
+    [lines, camera, maxPointCount],
+  );
+  if (path === '') return null;
+  return (
+    <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+      {outlineColor !== undefined && (
+        <Path d={path} stroke={outlineColor} strokeWidth={OUTLINE_WIDTH} />
+      )}
+      <Path d={path} stroke={color} strokeWidth={LINE_WIDTH} />
+    </G>
+  );
+}
