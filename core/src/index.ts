@@ -1,4 +1,5 @@
 export * from './api';
+export * from './challenge';
 export * from './course';
 export * from './format';
 export * from './geo';

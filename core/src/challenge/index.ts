@@ -1,0 +1,2 @@
+export * from './challengeProgress';
+export * from './excludeOverlappingRuns';
