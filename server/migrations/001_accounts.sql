@@ -23,3 +23,18 @@ CREATE TABLE auth_tokens (
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON auth_tokens (user_id);
+
+-- An address has one code at a time, and needs no account.
+CREATE TABLE sign_in_codes (
+  email_hash bytea PRIMARY KEY,
+  code_hash text NOT NULL,
+  attempt_count integer NOT NULL DEFAULT 0,
+  expires_at timestamptz NOT NULL
+);
+
+CREATE TABLE rate_limit_windows (
+  -- The hash of the limit's name and an e-mail address or IP address.
+  key_hash bytea PRIMARY KEY,
+  hit_count integer NOT NULL CHECK (hit_count >= 0),
+  expires_at timestamptz NOT NULL
+);

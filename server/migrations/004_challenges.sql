@@ -8,6 +8,7 @@ CREATE TABLE challenges (
   to_date date NOT NULL,
   CHECK (from_date <= to_date)
 );
+CREATE INDEX ON challenges (to_date);
 
 -- `kmDone` and `completedAt` are derived from the user's runs, so deleting a run lowers them.
 CREATE TABLE challenge_entries (

@@ -2,14 +2,14 @@ import type { Role } from '@chipless/core';
 import type { RequestHandler, Response } from 'express';
 
 import type { AppContext } from '../context';
-import { type Caller, selectOptionalCaller } from './tokens';
-import { HttpError } from '../http/HttpError';
+import { authenticateToken, type Caller } from './tokens';
+import { createUnauthorizedError, HttpError } from '../http/HttpError';
 
 export function requireToken({ pool, clock }: AppContext): RequestHandler {
   return async (request, response, next) => {
     const token = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-    const caller = token && (await selectOptionalCaller(pool, token, clock.getNowMs()));
-    if (!caller) throw new HttpError(401, 'unauthorized', 'Sign in to continue');
+    const caller = token && (await authenticateToken(pool, token, clock.getNowMs()));
+    if (!caller) throw createUnauthorizedError();
     response.locals.caller = caller;
     next();
   };

@@ -20,7 +20,7 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
   // An 'error' event with no listener ends the process. A client emits one whether it is idle or
   // checked out, and the pool repeats it for an idle client, which it has already discarded.
   pool.on('connect', (client) => {
-    client.on('error', (error) => logger.warn(`Database connection lost: ${error.message}`));
+    client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost'));
   });
   pool.on('error', () => {});
   return pool;

@@ -4,9 +4,14 @@ export class HttpError extends Error {
     readonly status: number,
     readonly code: string,
     message: string,
+    readonly headers: Record<string, string> = {},
   ) {
     super(message);
   }
+}
+
+export function createUnauthorizedError(): HttpError {
+  return new HttpError(401, 'unauthorized', 'Sign in to continue');
 }
 
 /** Also the reply for another user's resource, so that ids cannot be probed. */

@@ -24,8 +24,11 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
     const httpError = toHttpError(error);
     if (!httpError) logger.error({ err: error }, 'Request failed');
-    const { status, code, message } =
+    const { status, code, message, headers } =
       httpError ?? new HttpError(500, 'internal_error', 'Something went wrong. Try again.');
-    response.status(status).json({ code, message } satisfies ErrorBody);
+    response
+      .status(status)
+      .set(headers)
+      .json({ code, message } satisfies ErrorBody);
   };
 }

@@ -1,0 +1,34 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener, type Server } from 'node:http';
+
+/**
+ * Node's default of 5 s equals the polling interval, so a connection would close just as the next
+ * poll reuses it. This value also exceeds the 60 s for which proxies commonly keep one idle.
+ */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+/** Every spectator reconnects within one polling interval of a restart. */
+const CONNECTION_BACKLOG = 4096;
+
+const DRAIN_TIMEOUT_MS = 8000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+export async function startHttpServer(
+  listener: RequestListener,
+  address: { host: string | undefined; port: number },
+): Promise<Server> {
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
+  server.listen({ ...address, backlog: CONNECTION_BACKLOG });
+  await once(server, 'listening');
+  return server;
+}
+
+/** Refuses new connections and gives the requests in progress `DRAIN_TIMEOUT_MS` to complete. */
+export async function drainHttpServer(server: Server): Promise<void> {
+  // `close` ends only the connections that are idle when it is called.
+  const idleCheck = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS);
+  await once(server.close(), 'close');
+  clearInterval(idleCheck);
+  clearTimeout(deadline);
+}
