@@ -1,0 +1,18 @@
+import type { RaceStatus } from '@chipless/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Tone } from '../../theme';
+import { Badge } from '../ui';
+
+const STATUS_TONES: Record<RaceStatus, Tone> = {
+  draft: 'warning',
+  published: 'primary',
+  live: 'error',
+  closed: 'neutral',
+};
+
+export function RaceStatusBadge({ status }: { status: RaceStatus }): ReactNode {
+  const { t } = useTranslation();
+  return <Badge label={t(`races.status.${status}`)} tone={STATUS_TONES[status]} />;
+}

@@ -1,0 +1,66 @@
+import type { CreateRegistrationRequest } from '@chipless/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { OpenRunBanner } from '../../components/home/OpenRunBanner';
+import { QueryView, ScrollScreen } from '../../components/layout';
+import { RouteMap } from '../../components/map/RouteMap';
+import { ParticipationPanel } from '../../components/race/ParticipationPanel';
+import { RaceFacts } from '../../components/race/RaceFacts';
+import { RaceStatusBadge } from '../../components/race/RaceStatusBadge';
+import { RankingLinks } from '../../components/race/RankingLinks';
+import { Text } from '../../components/ui';
+import { useRace } from '../../hooks/useRace';
+import { useServices } from '../../hooks/useServices';
+import { useAccount } from '../../hooks/useSession';
+import type { ScreenProps } from '../../navigation/types';
+import { space } from '../../theme';
+
+const MAP_HEIGHT = 200;
+
+export function RaceDetailScreen({ route }: ScreenProps<'RaceDetail'>): ReactNode {
+  const { raceId } = route.params;
+  const { session } = useServices();
+  const { api } = useAccount();
+  const query = useRace(raceId);
+
+  async function registerRunner(request: CreateRegistrationRequest): Promise<void> {
+    try {
+      const registration = await api.createRegistration(raceId, request);
+      query.updateData((race) => ({ ...race, registration }));
+      // The server copies `request` to the profile, which only prefills the next registration.
+      session.refreshUser().catch(() => {});
+    } finally {
+      // Caches the course after a success, and shows a full or closed race after a refusal.
+      void query.reload();
+    }
+  }
+
+  return (
+    <QueryView query={query}>
+      {(race) => (
+        <ScrollScreen>
+          <OpenRunBanner />
+          <View style={styles.heading}>
+            <Text variant="title" role="heading" style={styles.name}>
+              {race.name}
+            </Text>
+            <RaceStatusBadge status={race.status} />
+          </View>
+          <RouteMap
+            course={{ line: race.courseGeoJson.coordinates, checkpoints: race.checkpoints }}
+            height={MAP_HEIGHT}
+          />
+          <RaceFacts race={race} />
+          <ParticipationPanel race={race} onRegister={registerRunner} />
+          {race.publicSlug !== null && <RankingLinks race={race} slug={race.publicSlug} />}
+        </ScrollScreen>
+      )}
+    </QueryView>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  name: { flex: 1 },
+});
