@@ -1,0 +1,58 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabNavigator } from './TabNavigator';
+import type { StackRoutes } from './types';
+import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { RaceDetailScreen } from '../screens/races/RaceDetailScreen';
+import { RankingScreen } from '../screens/races/RankingScreen';
+import { DashboardScreen } from '../screens/runs/DashboardScreen';
+import { ImportWorkoutScreen } from '../screens/runs/ImportWorkoutScreen';
+import { RunSummaryScreen } from '../screens/runs/RunSummaryScreen';
+import { StickerScreen } from '../screens/runs/StickerScreen';
+import { textVariants } from '../theme';
+
+export type NavigationStage = 'signedOut' | 'expired' | 'firstUse' | 'signedIn';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const NO_HEADER = { headerShown: false };
+
+/** `stage` determines which screens exist. The first of them is shown when it changes. */
+export function StackNavigator({ stage }: { stage: NavigationStage }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Stack.Navigator
+      screenOptions={({ route }) => ({
+        title: t(`navigation.titles.${route.name}`),
+        headerTitleStyle: textVariants.heading,
+        headerShadowVisible: false,
+        headerBackButtonDisplayMode: 'minimal',
+      })}
+    >
+      {(stage === 'signedOut' || stage === 'expired') && (
+        <Stack.Screen name="SignIn" component={SignInScreen} options={NO_HEADER} />
+      )}
+      {stage === 'firstUse' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+      {stage === 'signedIn' && (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabNavigator} options={NO_HEADER} />
+          <Stack.Screen name="RaceDetail" component={RaceDetailScreen} />
+          <Stack.Screen name="Dashboard" component={DashboardScreen} />
+          <Stack.Screen name="ImportWorkout" component={ImportWorkoutScreen} />
+        </Stack.Group>
+      )}
+      {(stage === 'signedIn' || stage === 'expired') && (
+        // A run can be finished without a token. The key closes these screens on a 401, so that
+        // Sign-in is always beneath them.
+        <Stack.Group navigationKey={stage}>
+          <Stack.Screen name="RunSummary" component={RunSummaryScreen} />
+          <Stack.Screen name="Sticker" component={StickerScreen} />
+          <Stack.Screen name="Ranking" component={RankingScreen} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}
