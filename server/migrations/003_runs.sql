@@ -17,6 +17,13 @@ CREATE TABLE runs (
   moving_seconds integer NOT NULL DEFAULT 0 CHECK (moving_seconds >= 0),
   distance_m integer NOT NULL DEFAULT 0 CHECK (distance_m >= 0),
   avg_pace_sec_per_km integer,
+  -- The health store's total, which is the distance of an import without a route.
+  imported_distance_m double precision CHECK (imported_distance_m >= 0),
+  -- These four are set when the run ends. They hold no coordinate, so they outlive the track.
+  splits jsonb NOT NULL DEFAULT '[]',
+  race_result jsonb,
+  rejection_reasons text[] NOT NULL DEFAULT '{}',
+  missing_checkpoint_orders integer[] NOT NULL DEFAULT '{}',
   raw_track_expires_at timestamptz NOT NULL,
   CHECK ((ended_at IS NULL) = (status IN ('recording', 'paused'))),
   UNIQUE (user_id, source_id)
@@ -28,9 +35,19 @@ CREATE INDEX ON runs (race_id) WHERE race_id IS NOT NULL;
 -- Every coordinate of a run is in this table or cascades from it, so deleting the row purges the track.
 CREATE TABLE tracks (
   run_id uuid PRIMARY KEY REFERENCES runs ON DELETE CASCADE,
-  tracking_state json NOT NULL,
-  route json
+  -- A cache of the reducer's state after the last point. Null rebuilds it from `track_points`, so
+  -- a release that changes `TrackingState` sets this column to null in its migration.
+  tracking_state json,
+  -- Null until the run ends.
+  route json,
+  -- By the server's clock, unlike the times of the run.
+  created_at timestamptz NOT NULL,
+  -- The runner deleted their tracks while this run was open, so it is purged when the run ends.
+  is_deletion_requested boolean NOT NULL DEFAULT false,
+  -- The run's `raw_track_expires_at`, or an earlier time once deletion is requested.
+  purge_at timestamptz NOT NULL
 );
+CREATE INDEX ON tracks (purge_at);
 
 CREATE TABLE track_points (
   run_id uuid NOT NULL REFERENCES tracks ON DELETE CASCADE,
