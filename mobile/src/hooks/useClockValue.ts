@@ -3,17 +3,20 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 
 /**
- * Evaluates `selectValue` against the phone's clock every second while the screen has focus, and
- * re-renders only when the identity of its result changes.
+ * Evaluates `selectValue` against the phone's clock every `intervalMs` while the screen has focus,
+ * and re-renders only when the identity of its result changes.
  */
-export function useClockValue<Value>(selectValue: (nowMs: number) => Value): Value {
+export function useClockValue<Value>(
+  selectValue: (nowMs: number) => Value,
+  intervalMs: number = MS_PER_SECOND,
+): Value {
   const isFocused = useIsFocused();
   const subscribeToClock = useCallback(
     (onTick: () => void) => {
-      const intervalId = isFocused ? setInterval(onTick, MS_PER_SECOND) : undefined;
+      const intervalId = isFocused ? setInterval(onTick, intervalMs) : undefined;
       return () => clearInterval(intervalId);
     },
-    [isFocused],
+    [isFocused, intervalMs],
   );
   return useSyncExternalStore(subscribeToClock, () => selectValue(Date.now()));
 }

@@ -1,12 +1,11 @@
-import { getLocalDate } from '@chipless/core';
-import { useSyncExternalStore } from 'react';
+import { getLocalDate, MS_PER_MINUTE } from '@chipless/core';
 
+import { useClockValue } from './useClockValue';
 import { useServices } from './useServices';
 
-/** The phone's local date as YYYY-MM-DD, read on each render and each return to the foreground. */
+/** The phone's local date, as YYYY-MM-DD. */
 export function useToday(): string {
   const { device } = useServices();
-  return useSyncExternalStore(device.lifecycle.onForeground, () =>
-    getLocalDate(Date.now(), device.getTimeZone()),
-  );
+  const epochMinutes = useClockValue((nowMs) => Math.floor(nowMs / MS_PER_MINUTE));
+  return getLocalDate(epochMinutes * MS_PER_MINUTE, device.getTimeZone());
 }

@@ -6,8 +6,15 @@ import { TabNavigator } from './TabNavigator';
 import type { StackRoutes } from './types';
 import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { CreateChallengeScreen } from '../screens/organizer/CreateChallengeScreen';
+import { CreateRaceScreen } from '../screens/organizer/CreateRaceScreen';
+import { ManageRaceScreen } from '../screens/organizer/ManageRaceScreen';
+import { OrganizedRacesScreen } from '../screens/organizer/OrganizedRacesScreen';
+import { RegistrationsScreen } from '../screens/organizer/RegistrationsScreen';
+import { ResultsScreen } from '../screens/organizer/ResultsScreen';
 import { RaceDetailScreen } from '../screens/races/RaceDetailScreen';
 import { RankingScreen } from '../screens/races/RankingScreen';
+import { RunScreen } from '../screens/run/RunScreen';
 import { DashboardScreen } from '../screens/runs/DashboardScreen';
 import { ImportWorkoutScreen } from '../screens/runs/ImportWorkoutScreen';
 import { RunSummaryScreen } from '../screens/runs/RunSummaryScreen';
@@ -42,12 +49,19 @@ export function StackNavigator({ stage }: { stage: NavigationStage }): ReactNode
           <Stack.Screen name="RaceDetail" component={RaceDetailScreen} />
           <Stack.Screen name="Dashboard" component={DashboardScreen} />
           <Stack.Screen name="ImportWorkout" component={ImportWorkoutScreen} />
+          <Stack.Screen name="OrganizedRaces" component={OrganizedRacesScreen} />
+          <Stack.Screen name="CreateRace" component={CreateRaceScreen} />
+          <Stack.Screen name="ManageRace" component={ManageRaceScreen} />
+          <Stack.Screen name="Registrations" component={RegistrationsScreen} />
+          <Stack.Screen name="Results" component={ResultsScreen} />
+          <Stack.Screen name="CreateChallenge" component={CreateChallengeScreen} />
         </Stack.Group>
       )}
       {(stage === 'signedIn' || stage === 'expired') && (
         // A run can be finished without a token. The key closes these screens on a 401, so that
         // Sign-in is always beneath them.
         <Stack.Group navigationKey={stage}>
+          <Stack.Screen name="Run" component={RunScreen} options={NO_HEADER} />
           <Stack.Screen name="RunSummary" component={RunSummaryScreen} />
           <Stack.Screen name="Sticker" component={StickerScreen} />
           <Stack.Screen name="Ranking" component={RankingScreen} />

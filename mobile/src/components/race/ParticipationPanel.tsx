@@ -1,22 +1,11 @@
-import { type CreateRegistrationRequest, formatDateTime, type RaceSummary } from '@chipless/core';
+import type { CreateRegistrationRequest, RaceSummary } from '@chipless/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { BibCard } from './BibCard';
+import { ParticipationNotice } from './ParticipationNotice';
 import { RegistrationForm } from './RegistrationForm';
 import { useClockValue } from '../../hooks/useClockValue';
-import { getParticipation, type Participation } from '../../services/races/participation';
-import type { Tone } from '../../theme';
-import { Notice } from '../ui';
-
-const NOTICE_TONES: Partial<Record<Participation, Tone>> = {
-  full: 'warning',
-  disqualified: 'error',
-  finished: 'primary',
-  waiting: 'primary',
-  ready: 'primary',
-  retry: 'warning',
-};
+import { getParticipation } from '../../services/races/participation';
 
 interface ParticipationPanelProps {
   race: RaceSummary;
@@ -24,7 +13,6 @@ interface ParticipationPanelProps {
 }
 
 export function ParticipationPanel({ race, onRegister }: ParticipationPanelProps): ReactNode {
-  const { t } = useTranslation();
   const participation = useClockValue((nowMs) => getParticipation(race, nowMs));
   const { registration } = race;
   if (participation === 'unregistered') return <RegistrationForm onSubmit={onRegister} />;
@@ -34,15 +22,7 @@ export function ParticipationPanel({ race, onRegister }: ParticipationPanelProps
       {registration && participation !== 'withdrawn' && (
         <BibCard race={race} registration={registration} isWaiting={participation === 'waiting'} />
       )}
-      <Notice
-        tone={NOTICE_TONES[participation]}
-        title={t(`races.participation.${participation}.title`)}
-        message={t(`races.participation.${participation}.message`, {
-          dqReason: registration?.dqReason,
-          opensAt: formatDateTime(race.startWindowFrom),
-          closesAt: formatDateTime(race.startWindowTo),
-        })}
-      />
+      <ParticipationNotice race={race} />
     </>
   );
 }

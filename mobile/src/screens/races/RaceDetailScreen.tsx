@@ -1,4 +1,4 @@
-import type { CreateRegistrationRequest } from '@chipless/core';
+import { type CreateRegistrationRequest, getRaceCourse } from '@chipless/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -47,10 +47,7 @@ export function RaceDetailScreen({ route }: ScreenProps<'RaceDetail'>): ReactNod
             </Text>
             <RaceStatusBadge status={race.status} />
           </View>
-          <RouteMap
-            course={{ line: race.courseGeoJson.coordinates, checkpoints: race.checkpoints }}
-            height={MAP_HEIGHT}
-          />
+          <RouteMap course={getRaceCourse(race)} height={MAP_HEIGHT} />
           <RaceFacts race={race} />
           <ParticipationPanel race={race} onRegister={registerRunner} />
           {race.publicSlug !== null && <RankingLinks race={race} slug={race.publicSlug} />}
