@@ -1,1 +1,5 @@
+export * from './checkpoints';
+export * from './CourseError';
+export * from './courseLine';
+export * from './editCheckpoints';
 export * from './types';

@@ -12,3 +12,15 @@ export interface Course {
   /** Indexed by `order`. */
   checkpoints: Checkpoint[];
 }
+
+/** The line of a course, before it has checkpoints. */
+export interface CourseLine {
+  line: LinePosition[];
+  /**
+   * The length of the track before simplification, which shortens `line`. Every
+   * `distanceFromStartM` is on this scale.
+   */
+  lengthM: number;
+}
+
+export type MeasuredCourse = Course & CourseLine;
