@@ -26,6 +26,7 @@ CREATE INDEX ON races (organizer_id);
 CREATE TABLE courses (
   race_id uuid PRIMARY KEY REFERENCES races ON DELETE CASCADE,
   geo_json jsonb NOT NULL,
+  -- Measured before `geo_json` was simplified.
   length_m integer NOT NULL CHECK (length_m > 0),
   checkpoint_spacing_m integer NOT NULL CHECK (checkpoint_spacing_m >= 200),
   gpx_track_count integer NOT NULL CHECK (gpx_track_count > 0),
@@ -47,6 +48,8 @@ CREATE TABLE checkpoints (
 CREATE TABLE categories (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   race_id uuid NOT NULL REFERENCES races ON DELETE CASCADE,
+  -- The position in the organizer's list.
+  category_order integer NOT NULL,
   label text NOT NULL CHECK (label <> ''),
   -- Null for a mixed bracket.
   sex sex,

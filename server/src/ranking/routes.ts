@@ -1,0 +1,50 @@
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+
+import express, { Router } from 'express';
+
+import { renderLivePage, renderNotFoundPage } from './livePage';
+import { createReplyCache, sendPreparedReply } from './replyCache';
+import type { AppContext } from '../context';
+import { createNotFoundError } from '../http/HttpError';
+
+const DEFAULT_CACHE_TTL_MS = 500;
+const ASSET_DIRECTORY = join(import.meta.dirname, 'assets');
+const FONT_DIRECTORY = dirname(createRequire(import.meta.url).resolve('@fontsource/barlow'));
+
+/** The public ranking, as JSON and as a page. Mount it before the routers that change a race. */
+export function createRankingRouter(
+  context: AppContext,
+  cacheTtlMs: number = DEFAULT_CACHE_TTL_MS,
+): Router {
+  const jsonCache = createReplyCache(context, cacheTtlMs, JSON.stringify);
+  const pageCache = createReplyCache(context, cacheTtlMs, renderLivePage);
+  const router = Router();
+
+  router.get('/races/:slug/ranking', async (request, response) => {
+    const reply = await jsonCache.getReply(request.params.slug);
+    if (!reply) throw createNotFoundError('Race');
+    sendPreparedReply(request, response.type('json'), reply);
+  });
+
+  router.get('/live/:slug', async (request, response) => {
+    const reply = await pageCache.getReply(request.params.slug);
+    if (reply) sendPreparedReply(request, response.type('html'), reply);
+    else response.status(404).send(renderNotFoundPage());
+  });
+
+  router.use('/live/assets', express.static(ASSET_DIRECTORY));
+  router.use('/live/fonts', express.static(FONT_DIRECTORY, { maxAge: '30d' }));
+
+  // Whoever changes a race or a registration sees it at once. Passages wait for the cache to expire.
+  router.use(['/races', '/registrations'], (request, response, next) => {
+    response.once('finish', () => {
+      if (request.method === 'GET' || response.statusCode >= 400) return;
+      jsonCache.clear();
+      pageCache.clear();
+    });
+    next();
+  });
+
+  return router;
+}
