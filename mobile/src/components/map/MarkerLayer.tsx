@@ -14,11 +14,17 @@ const MARKER_STYLES: Record<Marker['kind'], { radius: number; fill: ColorName }>
 /** On a loop, Finish lies under Start and is drawn larger, so that both show. */
 const LOOP_FINISH_RADIUS = 12;
 
+const SELECTION_RADIUS = 20;
 const RING_WIDTH = 2;
 const FONT_SIZE = 11;
 const BASELINE_OFFSET = 4;
 
-export function MarkerLayer({ markers }: { markers: Marker[] }): ReactNode {
+interface MarkerLayerProps {
+  markers: Marker[];
+  selectedOrder?: number;
+}
+
+export function MarkerLayer({ markers, selectedOrder }: MarkerLayerProps): ReactNode {
   const colors = useColors();
   const start = markers.find(({ kind }) => kind === 'start');
 
@@ -28,6 +34,9 @@ export function MarkerLayer({ markers }: { markers: Marker[] }): ReactNode {
     const isLoopFinish = kind === 'finish' && start && getSeparation(start, marker) < radius;
     return (
       <G key={order}>
+        {order === selectedOrder && (
+          <Circle cx={x} cy={y} r={SELECTION_RADIUS} fill={colors[fill]} fillOpacity={0.3} />
+        )}
         <Circle
           cx={x}
           cy={y}

@@ -5,14 +5,15 @@ import { G, Path } from 'react-native-svg';
 import type { Camera } from '../../services/map/camera';
 import { createSvgPath } from '../../services/map/createSvgPath';
 
-const LINE_WIDTH = 4;
-export const OUTLINE_WIDTH = 7;
+export const DEFAULT_LINE_WIDTH = 4;
+const OUTLINE_WIDTH_RATIO = 1.75;
 
 interface RouteLineProps {
   lines: LinePosition[][];
   camera: Camera;
   color: string;
   outlineColor?: string;
+  lineWidth?: number;
   maxPointCount?: number;
 }
 
@@ -21,6 +22,7 @@ export function RouteLine({
   camera,
   color,
   outlineColor,
+  lineWidth = DEFAULT_LINE_WIDTH,
   maxPointCount = MAX_ROUTE_POINT_COUNT,
 }: RouteLineProps): ReactNode {
   const path = useMemo(
@@ -31,9 +33,9 @@ export function RouteLine({
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
       {outlineColor !== undefined && (
-        <Path d={path} stroke={outlineColor} strokeWidth={OUTLINE_WIDTH} />
+        <Path d={path} stroke={outlineColor} strokeWidth={lineWidth * OUTLINE_WIDTH_RATIO} />
       )}
-      <Path d={path} stroke={color} strokeWidth={LINE_WIDTH} />
+      <Path d={path} stroke={color} strokeWidth={lineWidth} />
     </G>
   );
 }

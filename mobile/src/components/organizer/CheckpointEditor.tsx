@@ -1,0 +1,84 @@
+import {
+  type Checkpoint,
+  formatKilometres,
+  getRaceDistanceM,
+  type MeasuredCourse,
+} from '@chipless/core';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CheckpointControls } from './CheckpointControls';
+import { CheckpointList } from './CheckpointList';
+import { CheckpointMap } from './CheckpointMap';
+import { useFittedCamera } from '../map/useFittedCamera';
+import { useZoom } from '../map/useZoom';
+import { IconButton, Text } from '../ui';
+
+const MAP_HEIGHT = 280;
+
+interface CheckpointEditorProps {
+  course: MeasuredCourse;
+  onChange: (checkpoints: Checkpoint[]) => void;
+}
+
+export function CheckpointEditor({ course, onChange }: CheckpointEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const { line, checkpoints } = course;
+  const [selectedOrder, setSelectedOrder] = useState(0);
+  const selectedCheckpoint = checkpoints[selectedOrder];
+  const lines = useMemo(() => [line], [line]);
+  const overview = useFittedCamera(lines, MAP_HEIGHT);
+  const zoom = useZoom(overview.camera, selectedCheckpoint ?? overview.camera.center);
+
+  return (
+    <>
+      <View style={styles.header}>
+        <View style={styles.summary}>
+          <Text variant="subheading">
+            {t('common.kmValue', { value: formatKilometres(getRaceDistanceM(checkpoints)) })}
+          </Text>
+          <Text color="secondaryText">
+            {t('organizer.preview.checkpointCount', { count: checkpoints.length - 1 })}
+          </Text>
+        </View>
+        <IconButton
+          icon="remove-circle-outline"
+          label={t('map.zoomOut')}
+          isDisabled={!zoom.canZoomOut}
+          onPress={zoom.zoomOut}
+        />
+        <IconButton
+          icon="add-circle-outline"
+          label={t('map.zoomIn')}
+          isDisabled={!zoom.canZoomIn}
+          onPress={zoom.zoomIn}
+        />
+      </View>
+      <CheckpointMap
+        course={course}
+        camera={zoom.camera}
+        selectedOrder={selectedOrder}
+        onSelect={setSelectedOrder}
+        onChange={onChange}
+        onLayout={overview.onLayout}
+      />
+      <Text variant="caption" color="secondaryText">
+        {t('organizer.preview.hint')}
+      </Text>
+      <CheckpointList
+        checkpoints={checkpoints}
+        selectedOrder={selectedOrder}
+        onSelect={setSelectedOrder}
+      />
+      {selectedCheckpoint && (
+        <CheckpointControls course={course} checkpoint={selectedCheckpoint} onChange={onChange} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1 },
+});
