@@ -5,10 +5,7 @@ export function createScopedStorage(storage: KeyValueStorage, prefix: string): K
   return {
     getItem: (key) => storage.getItem(prefix + key),
     setItem: (key, value) => storage.setItem(prefix + key, value),
-    async multiRemove(keys) {
-      // AsyncStorage rejects an empty list.
-      if (keys.length > 0) await storage.multiRemove(keys.map((key) => prefix + key));
-    },
+    multiRemove: (keys) => storage.multiRemove(keys.map((key) => prefix + key)),
     async getAllKeys() {
       const keys = await storage.getAllKeys();
       return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));

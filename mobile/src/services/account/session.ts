@@ -26,6 +26,8 @@ export interface Session {
   store: StoreApi<SessionState>;
   /** For the sign-in routes. */
   anonymousApi: ApiClient;
+  /** Returns the current account, and throws when there is none. */
+  requireAccount(): Account;
   /** Reads the stored session unless it is loaded. Never rejects and never uses the network. */
   restoreSession(): Promise<SessionState>;
   openSession(reply: SignInReply): Promise<void>;
@@ -41,16 +43,16 @@ interface Credentials {
   token: string | null;
 }
 
+export function getAccountStorage(deviceStorage: KeyValueStorage, userId: string): KeyValueStorage {
+  return createScopedStorage(deviceStorage, `${userId}/`);
+}
+
 export function createSession(
   device: Pick<Device, 'apiUrl' | 'storage' | 'credentialStore'>,
 ): Session {
-  const { apiUrl, credentialStore } = device;
+  const { apiUrl, storage, credentialStore } = device;
   const store = createStore<SessionState>(() => ({ status: 'loading', account: null }));
   const mutex = new Mutex();
-
-  function getAccountStorage(userId: string): KeyValueStorage {
-    return createScopedStorage(device.storage, `${userId}/`);
-  }
 
   function writeCredentials(credentials: Credentials): Promise<void> {
     return credentialStore.writeCredentials(JSON.stringify(credentials));
@@ -72,7 +74,7 @@ export function createSession(
     });
     return {
       status: token === null ? 'expired' : 'signedIn',
-      account: { user, api, storage: getAccountStorage(user.id) },
+      account: { user, api, storage: getAccountStorage(storage, user.id) },
     };
   }
 
@@ -80,17 +82,20 @@ export function createSession(
     const credentialsJson = await credentialStore.readCredentials();
     if (credentialsJson === null) return { status: 'signedOut', account: null };
     const { userId, token }: Credentials = JSON.parse(credentialsJson);
-    const profileJson = await getAccountStorage(userId).getItem(PROFILE_KEY);
+    const profileJson = await getAccountStorage(storage, userId).getItem(PROFILE_KEY);
     // The iOS keychain outlives an uninstall, and the profile does not.
     if (profileJson === null) return { status: 'signedOut', account: null };
     return createAccountState(JSON.parse(profileJson), token);
   }
 
-  async function replaceUser(requestUser: (api: ApiClient) => Promise<User>): Promise<void> {
-    const api = store.getState().account?.api;
-    if (!api) throw new Error('replaceUser requires an account');
-    const user = await requestUser(api);
-    await mutex.runExclusive(async () => {
+  function requireAccount(): Account {
+    const { status, account } = store.getState();
+    if (!account) throw new Error(`There is no account while the session is ${status}`);
+    return account;
+  }
+
+  function replaceUser(user: User): Promise<void> {
+    return mutex.runExclusive(async () => {
       const { account } = store.getState();
       if (account?.user.id !== user.id) return;
       store.setState({ account: { ...account, user } });
@@ -101,6 +106,7 @@ export function createSession(
   return {
     store,
     anonymousApi: createApiClient({ baseUrl: apiUrl }),
+    requireAccount,
     restoreSession: () =>
       mutex.runExclusive(async () => {
         const { status } = store.getState();
@@ -116,7 +122,7 @@ export function createSession(
       }),
     openSession: ({ token, user }) =>
       mutex.runExclusive(async () => {
-        await getAccountStorage(user.id).setItem(PROFILE_KEY, JSON.stringify(user));
+        await getAccountStorage(storage, user.id).setItem(PROFILE_KEY, JSON.stringify(user));
         await writeCredentials({ userId: user.id, token });
         store.setState(createAccountState(user, token));
       }),
@@ -125,7 +131,16 @@ export function createSession(
         await credentialStore.deleteCredentials();
         store.setState({ status: 'signedOut', account: null });
       }),
-    updateUser: (changes) => replaceUser((api) => api.updateUser(changes)),
-    refreshUser: () => replaceUser((api) => api.getUser()),
+    async updateUser(changes) {
+      await replaceUser(await requireAccount().api.updateUser(changes));
+    },
+    async refreshUser() {
+      const { api, user: cachedUser } = requireAccount();
+      const user = await api.getUser();
+      // A slow reply must not undo an update, such as a withdrawal of consent, that overtook it.
+      const isOvertaken = store.getState().account?.user !== cachedUser;
+      if (!isOvertaken && JSON.stringify(user) !== JSON.stringify(cachedUser))
+        await replaceUser(user);
+    },
   };
 }

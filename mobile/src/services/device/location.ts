@@ -9,6 +9,8 @@ export interface LocationGateway {
   getAccessIssue(): Promise<LocationIssue | null>;
   hasBackgroundPermission(): Promise<boolean>;
   requestBackgroundPermission(): Promise<boolean>;
+  /** For the notification of Android's recording service. Recording works without it. */
+  requestNotificationPermission(): Promise<void>;
   /** Idempotent. On Android it rejects unless the app is in the foreground. */
   startUpdates(): Promise<void>;
   /** Idempotent. */

@@ -1,7 +1,23 @@
 import type { Fix, LinePosition, Race, RaceTiming, Segment, TrackingState } from '@chipless/core';
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { Session } from '../account/session';
+import type { Device } from '../device';
 import type { LocationIssue } from '../device/location';
+import type { BufferedStorage } from '../runStorage/bufferedStorage';
+import type { UploadController } from '../upload/types';
+
+export type TrackingDevice = Pick<
+  Device,
+  'createUuid' | 'getTimeZone' | 'storage' | 'location' | 'lifecycle' | 'haptics'
+>;
+
+export interface RecorderContext {
+  device: TrackingDevice;
+  session: Session;
+  storage: BufferedStorage;
+  uploads: UploadController;
+}
 
 /** The part of a race that is stored with a run. */
 export interface RunRace extends RaceTiming {
@@ -17,6 +33,8 @@ export interface OpenRun {
   /** `finishing` lasts up to 3 s, while Finish waits for the last fixes. */
   status: 'recording' | 'paused' | 'finishing';
   segments: Segment[];
+  /** Add this to `Date.now()` to get the run's time. It is 0 unless the device clock stepped back. */
+  clockOffsetMs: number;
   tracking: TrackingState;
   /** A bounded outline of the track, one line for each segment. Its identity changes only with it. */
   route: LinePosition[][];
@@ -58,6 +76,8 @@ export interface Recorder {
   continueRun(): Promise<void>;
   /** Moves the run to the upload queue. */
   finishRun(): Promise<void>;
+  /** Like `finishRun`, without the wait for the last fixes. */
+  finishRunImmediately(): Promise<void>;
   discardRun(): Promise<void>;
   /** The body of the location task; `fixes` is empty for an error event. Resolves once they are stored. */
   handleFixes(fixes: Fix[]): Promise<void>;

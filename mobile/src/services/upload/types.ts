@@ -7,6 +7,8 @@ import type { Unsubscribe } from '../device/system';
 export interface QueuedRun {
   id: string;
   startedAt: number;
+  /** The health store's id of an imported workout. */
+  sourceId: string | null;
   /** The API's message when it refused the run; null while the run waits or uploads. */
   failureMessage: string | null;
 }
@@ -21,9 +23,15 @@ export interface ImportedRun {
   distanceM: number | null;
 }
 
-export interface UploadQueue {
+export interface UploadQueueState {
   /** The queued runs of the current account, oldest first. */
-  store: StoreApi<{ runs: QueuedRun[] }>;
+  runs: QueuedRun[];
+  /** Its deleted runs that the server may still have. */
+  deletedRunIds: string[];
+}
+
+export interface UploadQueue {
+  store: StoreApi<UploadQueueState>;
   /** Returns a queued run as the phone computed it, or null when `runId` is not queued. */
   readQueuedRun(runId: string): Promise<Run | null>;
   /** Returns the server's reply for one of the last few runs uploaded from this phone, or null. */
@@ -36,4 +44,20 @@ export interface UploadQueue {
   deleteRun(runId: string): Promise<void>;
   /** Fires when the server has acknowledged a finished run or a deletion. */
   onRunUploaded(listener: () => void): Unsubscribe;
+}
+
+/** What the other services use to drive the queue. Screens see only `UploadQueue`. */
+export interface UploadController extends UploadQueue {
+  /** Reloads `store` from storage and starts an upload. Never rejects. */
+  refreshQueue(): Promise<void>;
+  /** Starts an upload at once, or right after the one in flight. */
+  requestUpload(): void;
+  /** Applies the upload interval, the backoff and the request timeout while timers are frozen. */
+  checkDeadlines(): void;
+  /** Resolves once everything that the server accepts is uploaded, and rejects on any other failure. */
+  drainQueue(): Promise<void>;
+  /** Aborts the upload in flight, and starts none until `operation` has settled. */
+  suspendUploads(operation: () => Promise<void>): Promise<void>;
+  /** Removes the route from each reply that `readUploadedRun` returns. */
+  removeUploadedRoutes(): Promise<void>;
 }

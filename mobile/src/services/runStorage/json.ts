@@ -1,0 +1,14 @@
+import type { KeyValueStorage } from '../device/storage';
+
+/** Resolves to null for a missing key. A read error rejects, since it does not mean "no value". */
+export async function readJson<Value>(
+  storage: KeyValueStorage,
+  key: string,
+): Promise<Value | null> {
+  const json = await storage.getItem(key);
+  return json === null ? null : JSON.parse(json);
+}
+
+export function writeJson(storage: KeyValueStorage, key: string, value: unknown): Promise<void> {
+  return storage.setItem(key, JSON.stringify(value));
+}

@@ -1,0 +1,95 @@
+import type { TrackPoint } from '@chipless/core';
+
+import { readJson } from './json';
+import { decodePoints, encodePoint, type PointTuple } from './pointCodec';
+import { createScopedStorage } from '../account/createScopedStorage';
+import type { KeyValueStorage } from '../device/storage';
+
+const CHUNK_KEY_PREFIX = 'points/';
+
+/** About 4 KB. Each fix rewrites the last chunk, so a larger one costs more bytes for each fix. */
+export const CHUNK_POINT_COUNT = 200;
+
+/** iOS keeps shorter values in one manifest, which lists every key and is rewritten whole. */
+const MIN_CHUNK_LENGTH = 1025;
+
+/** The incomplete last chunk of a log. */
+export interface LogTail {
+  chunkIndex: number;
+  tuples: PointTuple[];
+  lastPoint: TrackPoint | null;
+}
+
+export interface LogSlice {
+  points: TrackPoint[];
+  /** The index in the log that follows `points`. */
+  endIndex: number;
+  hasMorePoints: boolean;
+}
+
+export function createLogTail(chunkIndex: number = 0): LogTail {
+  return { chunkIndex, tuples: [], lastPoint: null };
+}
+
+export function getEndIndex({ chunkIndex, tuples }: Omit<LogTail, 'lastPoint'>): number {
+  return chunkIndex * CHUNK_POINT_COUNT + tuples.length;
+}
+
+async function readChunk(storage: KeyValueStorage, chunkIndex: number): Promise<PointTuple[]> {
+  return (await readJson<PointTuple[]>(storage, CHUNK_KEY_PREFIX + chunkIndex)) ?? [];
+}
+
+function writeChunk(storage: KeyValueStorage, { chunkIndex, tuples }: LogTail): Promise<void> {
+  const json = JSON.stringify(tuples).padEnd(MIN_CHUNK_LENGTH);
+  return storage.setItem(CHUNK_KEY_PREFIX + chunkIndex, json);
+}
+
+/** Stores `points`, which must be quantized, after `previousTail`, and resolves to the new tail. */
+export async function appendPoints(
+  storage: KeyValueStorage,
+  previousTail: LogTail,
+  points: TrackPoint[],
+): Promise<LogTail> {
+  let tail = { ...previousTail, tuples: [...previousTail.tuples] };
+  for (const point of points) {
+    tail.tuples.push(encodePoint(point, tail.lastPoint));
+    tail.lastPoint = point;
+    if (tail.tuples.length === CHUNK_POINT_COUNT) {
+      await writeChunk(storage, tail);
+      tail = createLogTail(tail.chunkIndex + 1);
+    }
+  }
+  if (tail.tuples.length > 0) await writeChunk(storage, tail);
+  return tail;
+}
+
+/** Reads from `startIndex` on. `maxPointCount` must be at least `CHUNK_POINT_COUNT`. */
+export async function readPoints(
+  storage: KeyValueStorage,
+  startIndex: number = 0,
+  maxPointCount: number = Infinity,
+): Promise<LogSlice> {
+  // The keys are listed, so that a chunk that the OS has lost does not hide the later ones.
+  const chunkIndexes = (await createScopedStorage(storage, CHUNK_KEY_PREFIX).getAllKeys())
+    .map(Number)
+    .filter((chunkIndex) => (chunkIndex + 1) * CHUNK_POINT_COUNT > startIndex)
+    .sort((first, second) => first - second);
+  const maxChunkCount = Math.floor(maxPointCount / CHUNK_POINT_COUNT);
+
+  const points: TrackPoint[] = [];
+  let endIndex = startIndex;
+  for (const chunkIndex of chunkIndexes.slice(0, maxChunkCount)) {
+    const tuples = await readChunk(storage, chunkIndex);
+    const skipCount = Math.max(0, startIndex - chunkIndex * CHUNK_POINT_COUNT);
+    points.push(...decodePoints(tuples).slice(skipCount));
+    endIndex = getEndIndex({ chunkIndex, tuples });
+  }
+  return { points, endIndex, hasMorePoints: chunkIndexes.length > maxChunkCount };
+}
+
+/** `endIndex` is that of a slice that reaches the end of the log. */
+export async function readLogTail(storage: KeyValueStorage, endIndex: number): Promise<LogTail> {
+  const chunkIndex = Math.floor(endIndex / CHUNK_POINT_COUNT);
+  const tuples = await readChunk(storage, chunkIndex);
+  return { chunkIndex, tuples, lastPoint: decodePoints(tuples).at(-1) ?? null };
+}

@@ -1,0 +1,83 @@
+import { readJson, writeJson } from './json';
+import type { RunRecord } from './runRecord';
+import { createScopedStorage } from '../account/createScopedStorage';
+import { getAccountStorage } from '../account/session';
+import type { KeyValueStorage } from '../device/storage';
+
+/** Queued runs outlive app updates. A new format needs a new version and a reader for this one. */
+const RUNS_KEY_PREFIX = 'runs/v1/';
+
+const RECORD_KEY = 'record';
+const DELETION_KEY = 'deletion';
+
+export interface StoredRuns {
+  /** Oldest first, without deleted runs. */
+  records: RunRecord[];
+  deletedRunIds: string[];
+}
+
+/** The runs of one account that the server has not acknowledged. A run exists while its record does. */
+export interface RunRepository {
+  /** The keys of one run: its point log, snapshot and upload progress. */
+  getRunStorage(runId: string): KeyValueStorage;
+  listRuns(): Promise<StoredRuns>;
+  readRecord(runId: string): Promise<RunRecord | null>;
+  writeRecord(record: RunRecord): Promise<void>;
+  /** The mark stays until `removeRun`, so that the deletion can reach the server later. */
+  markRunDeleted(runId: string): Promise<void>;
+  removeRun(runId: string): Promise<void>;
+  /** Removes the data of deleted runs, and what an interrupted import or removal left behind. */
+  removeOrphanedKeys(): Promise<void>;
+}
+
+function filterRunIds(keys: readonly string[], runKey: string): string[] {
+  const suffix = `/${runKey}`;
+  return keys.filter((key) => key.endsWith(suffix)).map((key) => key.slice(0, -suffix.length));
+}
+
+function parseKeys(keys: readonly string[]): { runIds: string[]; deletedRunIds: string[] } {
+  const deletedRunIds = filterRunIds(keys, DELETION_KEY);
+  const runIds = filterRunIds(keys, RECORD_KEY).filter((id) => !deletedRunIds.includes(id));
+  return { runIds, deletedRunIds };
+}
+
+export function createRunRepository(deviceStorage: KeyValueStorage, userId: string): RunRepository {
+  const storage = createScopedStorage(getAccountStorage(deviceStorage, userId), RUNS_KEY_PREFIX);
+
+  function getRunStorage(runId: string): KeyValueStorage {
+    return createScopedStorage(storage, `${runId}/`);
+  }
+
+  function readRecord(runId: string): Promise<RunRecord | null> {
+    return readJson(getRunStorage(runId), RECORD_KEY);
+  }
+
+  return {
+    getRunStorage,
+    readRecord,
+    async listRuns() {
+      const { runIds, deletedRunIds } = parseKeys(await storage.getAllKeys());
+      const records = (await Promise.all(runIds.map(readRecord)))
+        .filter((record) => record !== null)
+        .sort((first, second) => first.startedAt - second.startedAt);
+      return { records, deletedRunIds };
+    },
+    writeRecord: (record) => writeJson(getRunStorage(record.id), RECORD_KEY, record),
+    markRunDeleted: (runId) => writeJson(getRunStorage(runId), DELETION_KEY, true),
+    async removeRun(runId) {
+      const runStorage = getRunStorage(runId);
+      // `multiRemove` is not atomic on iOS, and a record must never outlive its points.
+      await runStorage.multiRemove([RECORD_KEY]);
+      await runStorage.multiRemove(await runStorage.getAllKeys());
+    },
+    async removeOrphanedKeys() {
+      const keys = await storage.getAllKeys();
+      const { runIds } = parseKeys(keys);
+      await storage.multiRemove(
+        keys.filter(
+          (key) => !key.endsWith(DELETION_KEY) && !runIds.some((id) => key.startsWith(id)),
+        ),
+      );
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import {
+  getDistanceM,
+  type LinePosition,
+  simplifyLine,
+  toLinePosition,
+  type TrackPoint,
+} from '@chipless/core';
+
+/** Further than a stationary receiver drifts, and about 4 s of running between redraws. */
+const MIN_SPACING_M = 15;
+
+/** At this size the route is simplified to half, so its cost does not grow with the run. */
+const MAX_POSITION_COUNT = 500;
+
+/** The outline that the Run screen draws. Unlike `createRoute`, it never reads the point log. */
+export interface LiveRoute {
+  lines: LinePosition[][];
+  lastPoint: TrackPoint | null;
+}
+
+export function createLiveRoute(): LiveRoute {
+  return { lines: [], lastPoint: null };
+}
+
+function limitPositionCount(lines: LinePosition[][]): LinePosition[][] {
+  const positionCount = lines.reduce((count, line) => count + line.length, 0);
+  if (positionCount <= MAX_POSITION_COUNT) return lines;
+  return lines.map((line) => simplifyLine(line, Math.floor(line.length / 2)));
+}
+
+/** Returns `route` itself when `point` adds nothing to it. */
+export function extendLiveRoute(route: LiveRoute, point: TrackPoint): LiveRoute {
+  const { lines, lastPoint } = route;
+  const position = toLinePosition(point);
+  if (lastPoint?.segment !== point.segment)
+    return { lines: [...lines, [position]], lastPoint: point };
+  if (getDistanceM(lastPoint, point) < MIN_SPACING_M) return route;
+
+  const lastLine = [...(lines.at(-1) ?? []), position];
+  return { lines: limitPositionCount([...lines.slice(0, -1), lastLine]), lastPoint: point };
+}

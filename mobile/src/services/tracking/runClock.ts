@@ -1,0 +1,132 @@
+import type { Fix } from '@chipless/core';
+
+import type { ClockOffsets } from '../runStorage/runRecord';
+
+/** A smaller difference between a fix and the device clock may be delivery latency. */
+const MAX_SKEW_MS = 60_000;
+
+/** A wrong fix clock lags by a constant, while late or cached fixes do not keep one lag for long. */
+const MIN_SAMPLE_COUNT = 3;
+const MIN_SAMPLE_SPAN_MS = 5000;
+const MAX_LAG_SPREAD_MS = 2000;
+
+/** Ten minutes of fixes, which bounds memory when no offset is ever confirmed. */
+const MAX_HELD_FIX_COUNT = 600;
+
+/** How far the newest fix of one delivery was behind the run's time. */
+interface LagSample {
+  fixT: number;
+  lagMs: number;
+}
+
+/** The run's time: the device clock, except that it never steps back. Only `offsets` is stored. */
+export interface RunClock {
+  offsets: ClockOffsets;
+  nowMs: number;
+  /** The time of the newest plausible fix, also during a pause. */
+  lastFixT: number;
+  /** How far the device clock has stepped back since the last delivery. */
+  recentStepMs: number;
+  /** Consecutive deliveries that agree on a lag of more than `MAX_SKEW_MS`. */
+  lagSamples: LagSample[];
+  /** Fixes whose time is impossible, with their own timestamps, kept until an offset explains them. */
+  heldFixes: Fix[];
+}
+
+/** `earliestMs` is the latest time that the run is known to have reached. */
+export function createRunClock(offsets: ClockOffsets, earliestMs: number): RunClock {
+  return {
+    offsets,
+    nowMs: earliestMs,
+    lastFixT: 0,
+    recentStepMs: 0,
+    lagSamples: [],
+    heldFixes: [],
+  };
+}
+
+export function advanceClock(clock: RunClock, deviceNowMs: number): RunClock {
+  const { offsets } = clock;
+  const stepMs = clock.nowMs - (deviceNowMs + offsets.deviceMs);
+  if (stepMs <= 0) return { ...clock, nowMs: deviceNowMs + offsets.deviceMs };
+  return {
+    ...clock,
+    offsets: { ...offsets, deviceMs: offsets.deviceMs + stepMs },
+    recentStepMs: clock.recentStepMs + stepMs,
+  };
+}
+
+/** The time of a tap. It is never before a stored point, even when the fix clock is slightly ahead. */
+export function getTapTime({ nowMs, lastFixT }: RunClock): number {
+  return Math.max(nowMs, lastFixT);
+}
+
+function getNewestT(fixes: Fix[]): number {
+  return fixes.reduce((newestT, { t }) => Math.max(newestT, t), -Infinity);
+}
+
+function getLagMs({ nowMs, offsets }: RunClock, fixT: number): number {
+  return nowMs - (fixT + offsets.fixMs);
+}
+
+function addFixOffset(clock: RunClock, deltaMs: number): RunClock {
+  return { ...clock, offsets: { ...clock.offsets, fixMs: clock.offsets.fixMs + deltaMs } };
+}
+
+/** Fixes carry either the device's time, which stepped back with it, or satellite time. */
+function resolveRecentStep(previous: RunClock, fixT: number): RunClock {
+  const { recentStepMs } = previous;
+  if (recentStepMs === 0) return previous;
+  const clock = { ...previous, recentStepMs: 0 };
+  return getLagMs(clock, fixT) > recentStepMs / 2 ? addFixOffset(clock, recentStepMs) : clock;
+}
+
+function addLagSample(samples: LagSample[], sample: LagSample): LagSample[] {
+  if (Math.abs(sample.lagMs) <= MAX_SKEW_MS) return [];
+  if (samples.some(({ lagMs }) => Math.abs(lagMs - sample.lagMs) > MAX_LAG_SPREAD_MS)) {
+    return [sample];
+  }
+  return samples.every(({ fixT }) => fixT < sample.fixT) ? [...samples, sample] : samples;
+}
+
+/** The smallest lag contains the least delivery latency. */
+function getConfirmedLagMs(samples: LagSample[]): number | null {
+  const spanMs = (samples.at(-1)?.fixT ?? 0) - (samples[0]?.fixT ?? 0);
+  if (samples.length < MIN_SAMPLE_COUNT || spanMs < MIN_SAMPLE_SPAN_MS) return null;
+  return Math.min(...samples.map(({ lagMs }) => lagMs));
+}
+
+function shiftFixes(clock: RunClock, fixes: Fix[], earliestT: number): Fix[] {
+  return fixes
+    .map((fix) => ({ ...fix, t: fix.t + clock.offsets.fixMs }))
+    .filter(({ t }) => earliestT <= t && t <= clock.nowMs + MAX_SKEW_MS);
+}
+
+/**
+ * Converts one delivery to the run's time. Fixes before `earliestT` or far in the future are held
+ * back, and returned with the delivery that confirms an offset of the fix clock.
+ */
+export function correctFixTimes(
+  previous: RunClock,
+  deliveredFixes: Fix[],
+  earliestT: number,
+): { clock: RunClock; fixes: Fix[] } {
+  if (deliveredFixes.length === 0) return { clock: previous, fixes: [] };
+  const fixT = getNewestT(deliveredFixes);
+  let clock = resolveRecentStep(previous, fixT);
+  let lagSamples = addLagSample(clock.lagSamples, { fixT, lagMs: getLagMs(clock, fixT) });
+  let candidateFixes = deliveredFixes;
+
+  const confirmedLagMs = getConfirmedLagMs(lagSamples);
+  if (confirmedLagMs !== null) {
+    clock = addFixOffset(clock, confirmedLagMs);
+    lagSamples = [];
+    candidateFixes = [...clock.heldFixes, ...deliveredFixes];
+  }
+
+  const fixes = shiftFixes(clock, candidateFixes, earliestT);
+  const heldFixes =
+    fixes.length > 0 ? [] : [...clock.heldFixes, ...deliveredFixes].slice(-MAX_HELD_FIX_COUNT);
+  const lastFixT = Math.max(clock.lastFixT, getNewestT(fixes));
+  return { clock: { ...clock, lastFixT, lagSamples, heldFixes }, fixes };
+}

@@ -1,0 +1,146 @@
+import type { Run } from '@chipless/core';
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+
+import { computeQueuedRun, readQueueState } from './queuedRuns';
+import { storeImportedRun } from './storeImportedRun';
+import type { UploadController, UploadQueueState } from './types';
+import { readCachedRun, removeRoute, updateCachedRuns } from './uploadedRunCache';
+import { uploadStoredRuns } from './uploadPass';
+import { INITIAL_PROGRESS, writeUploadProgress } from './uploadProgress';
+import { type CreateSignal, createUploadScheduler } from './uploadScheduler';
+import type { Account, Session } from '../account/session';
+import type { Device } from '../device';
+import type { BufferedStorage } from '../runStorage/bufferedStorage';
+import { createRunRepository, type RunRepository } from '../runStorage/runRepository';
+
+const EMPTY_STATE: UploadQueueState = { runs: [], deletedRunIds: [] };
+
+interface UploadQueueContext {
+  device: Pick<Device, 'createUuid' | 'getTimeZone'>;
+  session: Session;
+  storage: BufferedStorage;
+}
+
+export function createUploadQueue({
+  device,
+  session,
+  storage,
+}: UploadQueueContext): UploadController {
+  const store = createStore<UploadQueueState>(() => EMPTY_STATE);
+  const scheduler = createUploadScheduler(uploadPending);
+  const uploadListeners = new Set<() => void>();
+  /** Guards the operations that span several keys. It is never held during a request. */
+  const mutex = new Mutex();
+  let isStoreStale = false;
+
+  session.store.subscribe(({ account }, previous) => {
+    if (account?.user.id !== previous.account?.user.id) store.setState(EMPTY_STATE);
+  });
+
+  function getRepository({ user }: Account): RunRepository {
+    return createRunRepository(storage, user.id);
+  }
+
+  /** Also removes what the phone must no longer hold: deleted runs and expired routes. */
+  function reloadStore(account: Account): Promise<void> {
+    return mutex.runExclusive(async () => {
+      isStoreStale = true;
+      const repository = getRepository(account);
+      await repository.removeOrphanedKeys();
+      const state = await readQueueState(repository);
+      if (session.store.getState().account?.user.id === account.user.id) store.setState(state);
+      await updateCachedRuns(account.storage, (runs) =>
+        runs.filter(({ id }) => !state.deletedRunIds.includes(id)),
+      );
+      isStoreStale = false;
+    });
+  }
+
+  async function refreshQueue(): Promise<void> {
+    const { account } = await session.restoreSession();
+    // The pass repeats a reload that failed.
+    if (account) await reloadStore(account).catch(() => {});
+    scheduler.requestPass();
+  }
+
+  async function acknowledgeRun(account: Account, runId: string, reply: Run | null): Promise<void> {
+    await mutex.runExclusive(async () => {
+      isStoreStale = true;
+      // The removal comes first, because the reply may need its space.
+      await getRepository(account).removeRun(runId);
+      await updateCachedRuns(account.storage, (runs) => {
+        const otherRuns = runs.filter(({ id }) => id !== runId);
+        return reply ? [reply, ...otherRuns] : otherRuns;
+      }).catch(() => {});
+    });
+    await reloadStore(account);
+    uploadListeners.forEach((listener) => listener());
+  }
+
+  /** A retry starts from the beginning, since a refusal can mean that the server lacks the run. */
+  function resetProgress(
+    account: Account,
+    runId: string,
+    failureMessage: string | null,
+  ): Promise<void> {
+    const runStorage = getRepository(account).getRunStorage(runId);
+    return writeUploadProgress(runStorage, { ...INITIAL_PROGRESS, failureMessage });
+  }
+
+  async function uploadPending(createSignal: CreateSignal): Promise<void> {
+    try {
+      const { status, account } = await session.restoreSession();
+      if (status !== 'signedIn') return;
+      await uploadStoredRuns({
+        api: account.api,
+        repository: getRepository(account),
+        createSignal,
+        onAcknowledged: (runId, reply) => acknowledgeRun(account, runId, reply),
+        async onRefused(runId, message) {
+          await resetProgress(account, runId, message);
+          await reloadStore(account);
+        },
+      });
+      if (isStoreStale) await reloadStore(account);
+    } finally {
+      // Once a run has ended no fix retries the changes held in memory, so the retry timer does.
+      await storage.flushChanges();
+    }
+  }
+
+  return {
+    store,
+    refreshQueue,
+    requestUpload: scheduler.requestPass,
+    checkDeadlines: scheduler.checkDeadlines,
+    drainQueue: scheduler.runPass,
+    suspendUploads: scheduler.suspendPasses,
+    readQueuedRun: (runId) =>
+      mutex.runExclusive(() => computeQueuedRun(getRepository(session.requireAccount()), runId)),
+    readUploadedRun: (runId) =>
+      mutex.runExclusive(() => readCachedRun(session.requireAccount().storage, runId)),
+    removeUploadedRoutes: () =>
+      mutex.runExclusive(() =>
+        updateCachedRuns(session.requireAccount().storage, (runs) => runs.map(removeRoute)),
+      ),
+    async enqueueImportedRun(run) {
+      const repository = getRepository(session.requireAccount());
+      const runId = await mutex.runExclusive(() => storeImportedRun(device, repository, run));
+      await refreshQueue();
+      return runId;
+    },
+    async retryUpload(runId) {
+      await resetProgress(session.requireAccount(), runId, null);
+      await refreshQueue();
+    },
+    async deleteRun(runId) {
+      await getRepository(session.requireAccount()).markRunDeleted(runId);
+      await refreshQueue();
+    },
+    onRunUploaded(listener) {
+      uploadListeners.add(listener);
+      return () => uploadListeners.delete(listener);
+    },
+  };
+}
