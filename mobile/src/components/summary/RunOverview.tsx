@@ -1,0 +1,60 @@
+import { formatDateTime, formatDuration, formatKilometres, formatPace } from '@chipless/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MetricRow } from './MetricRow';
+import { RaceResultCard } from './RaceResultCard';
+import { RunMap } from './RunMap';
+import { UploadNotice } from './UploadNotice';
+import { getRunTitle } from '../../i18n/getRunTitle';
+import type { LoadedRun } from '../../services/runs/runQueries';
+import { space } from '../../theme';
+import { Badge, Card, Metric, Text } from '../ui';
+
+/** The part of a run's summary above its splits. */
+export function RunOverview({ run, isProvisional }: LoadedRun): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.overview}>
+      <View>
+        <Text variant="title" role="heading">
+          {getRunTitle(run, t)}
+        </Text>
+        <View style={styles.subtitle}>
+          <Text color="secondaryText">{formatDateTime(run.startedAt)}</Text>
+          {!isProvisional && <Badge label={t('summary.upload.uploaded')} />}
+        </View>
+      </View>
+      <UploadNotice runId={run.id} />
+      <RunMap run={run} />
+      <Card>
+        <MetricRow>
+          <Metric
+            label={t('common.distance')}
+            value={formatKilometres(run.distanceM)}
+            unit={t('common.kmUnit')}
+          />
+          <Metric label={t('common.time')} value={formatDuration(run.movingSeconds)} />
+          <Metric
+            label={t('common.pace')}
+            value={formatPace(run.avgPaceSecPerKm)}
+            unit={t('common.paceUnit')}
+          />
+        </MetricRow>
+      </Card>
+      <RaceResultCard run={run} isProvisional={isProvisional} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: space.md },
+  subtitle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+});
