@@ -15,7 +15,7 @@ import {
   SdkAvailabilityStatus,
 } from 'react-native-health-connect';
 
-import type { HealthGateway, Interval, Workout } from '../services/device/health';
+import type { HealthGateway, Interval, Workout, WorkoutRoute } from '../services/device/health';
 
 const INSTALL_URL =
   'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
@@ -102,7 +102,7 @@ async function readWorkout(session: NativeSession, canReadDistance: boolean): Pr
   };
 }
 
-async function requestRoute(sourceId: string): Promise<Fix[] | 'permissionDenied'> {
+async function requestRoute(sourceId: string): Promise<WorkoutRoute> {
   try {
     const locations = (await requestExerciseRoute(sourceId)) as unknown as NativeLocation[];
     return locations.map(toFix);

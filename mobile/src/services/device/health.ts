@@ -14,12 +14,15 @@ export interface Workout extends Interval {
   pauses: Interval[];
 }
 
+/** Empty for a workout without a route. */
+export type WorkoutRoute = Fix[] | 'permissionDenied';
+
 export interface HealthGateway {
   /** Shows the system's permission prompt if necessary. Must resolve before the first read. */
   requestAccess(): Promise<void>;
   /** Never prompts. Resolves to an empty list when access is denied, as iOS hides a denial. */
   listRunningWorkouts(sinceEpochMs: number): Promise<Workout[]>;
-  /** Resolves to an empty list for a workout without a route. Android may prompt for each route. */
-  readRoute(sourceId: string): Promise<Fix[] | 'permissionDenied'>;
+  /** Android may prompt for each route. */
+  readRoute(sourceId: string): Promise<WorkoutRoute>;
   openSettings(): Promise<void>;
 }
