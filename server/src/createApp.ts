@@ -5,25 +5,42 @@ import { requireToken } from './auth/middleware';
 import { createAuthRouter } from './auth/routes';
 import { createChallengesRouter } from './challenges/routes';
 import type { AppContext } from './context';
+import { createDashboardRouter } from './dashboard/routes';
 import { createHealthRouter } from './health/routes';
 import { createErrorHandler } from './http/createErrorHandler';
 import { createNotFoundError } from './http/HttpError';
 import { logRequests } from './logging/logRequests';
+import { createRacesRouter } from './races/routes';
+import { createRankingRouter } from './ranking/routes';
+import { createRegistrationsRouter } from './registrations/routes';
+import { createRetentionRouter } from './retention/routes';
+import { createRunsRouter } from './runs/routes';
 import { createUsersRouter } from './users/routes';
 
-export function createApp(context: AppContext): Express {
+interface AppOptions {
+  /** 0 disables the cache. */
+  rankingCacheTtlMs?: number;
+}
+
+export function createApp(context: AppContext, { rankingCacheTtlMs }: AppOptions = {}): Express {
   const app = express();
   app.use(logRequests(context.logger));
-  // That directive makes a page served over plain HTTP request its script and data over HTTPS.
+  // With `upgradeInsecureRequests`, a page served over plain HTTP requests its script over HTTPS.
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
 
+  app.use(createRankingRouter(context, rankingCacheTtlMs));
   app.use(createHealthRouter(context));
   app.use(createAuthRouter(context));
 
   // Every route below this line needs a token.
   app.use(requireToken(context));
-  app.use(createUsersRouter(context));
+  app.use(createRunsRouter(context));
+  app.use(createRacesRouter(context));
+  app.use(createRegistrationsRouter(context));
   app.use(createChallengesRouter(context));
+  app.use(createDashboardRouter(context));
+  app.use(createUsersRouter(context));
+  app.use(createRetentionRouter(context));
 
   app.use(() => {
     throw createNotFoundError('Route');

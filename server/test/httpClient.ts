@@ -33,3 +33,22 @@ export function createHttpClient(baseUrl: string, token?: string): HttpClient {
     delete: (path) => sendRequest('DELETE', path),
   };
 }
+
+/** Sends `requestCount` requests at once, and returns the number of replies with each status. */
+export async function countConcurrentStatuses(
+  requestCount: number,
+  sendRequest: (index: number) => Promise<{ status: number }>,
+): Promise<Record<number, number>> {
+  const requests = Array.from({ length: requestCount }, (_, index) => sendRequest(index));
+  const countsByStatus: Record<number, number> = {};
+  for (const { status } of await Promise.all(requests)) {
+    countsByStatus[status] = (countsByStatus[status] ?? 0) + 1;
+  }
+  return countsByStatus;
+}
+
+/** Returns the body of a 2xx reply, and throws for any other. */
+export function getSuccessBody({ status, body }: HttpReply) {
+  if (status >= 300) throw new Error(`Request failed with ${status}: ${JSON.stringify(body)}`);
+  return body;
+}

@@ -40,7 +40,7 @@ export async function startTestServer(
     clock: { getNowMs: () => nowMs, setNowMs: (value: number) => (nowMs = value) },
     logger,
   };
-  const app = createApp(context);
+  const app = createApp(context, { rankingCacheTtlMs: 0 });
   const httpServer = app.listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
   const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;

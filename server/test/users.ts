@@ -4,6 +4,7 @@ import type { Role } from '@chipless/core';
 import type { Pool } from 'pg';
 
 import { createHttpClient, type HttpClient } from './httpClient';
+import { createEmail } from './signIn';
 import { issueToken } from '../src/auth/tokens';
 import type { Clock } from '../src/context';
 
@@ -19,7 +20,7 @@ export async function createTestUser(
   { displayName = 'Ada Runner', roles = ['runner'] }: { displayName?: string; roles?: Role[] } = {},
 ): Promise<TestUser> {
   const id = randomUUID();
-  const email = `${randomUUID()}@example.test`;
+  const email = createEmail();
   await pool.query(
     `INSERT INTO users (id, email, display_name, roles, location_consent, consent_at, created_at)
      VALUES ($1, $2, $3, $4, true, $5, $5)`,
