@@ -27,15 +27,29 @@ async function lockRaces(client: PoolClient, userId: string): Promise<void> {
   );
 }
 
-async function deleteUnstartedRaces(
+async function selectUnstartedRaceIds(
   client: PoolClient,
   organizerId: string,
   nowMs: number,
-): Promise<void> {
-  await client.query(
-    'DELETE FROM races WHERE organizer_id = $1 AND (published_at IS NULL OR start_window_from > $2)',
+): Promise<string[]> {
+  const { rows } = await client.query<{ id: string }>(
+    `SELECT id FROM races
+     WHERE organizer_id = $1 AND (published_at IS NULL OR start_window_from > $2)`,
     [organizerId, new Date(nowMs)],
   );
+  return rows.map(({ id }) => id);
+}
+
+/** An athlete's run that began before the start window becomes a free run. */
+async function deleteRaces(client: PoolClient, raceIds: string[]): Promise<void> {
+  await client.query(
+    `UPDATE runs SET race_id = NULL, race_result = NULL,
+       rejection_reasons = '{}', missing_checkpoint_orders = '{}',
+       status = CASE WHEN ended_at IS NULL THEN status ELSE 'finished' END
+     WHERE race_id = ANY($1)`,
+    [raceIds],
+  );
+  await client.query('DELETE FROM races WHERE id = ANY($1)', [raceIds]);
 }
 
 /** Waits for an upload in progress, so that no result changes afterwards. */
@@ -78,7 +92,7 @@ export async function deleteAccount({ pool, clock }: AppContext, userId: string)
     const email = await lockOptionalUser(client, userId);
     if (email === null) return;
     await lockRaces(client, userId);
-    await deleteUnstartedRaces(client, userId, clock.getNowMs());
+    await deleteRaces(client, await selectUnstartedRaceIds(client, userId, clock.getNowMs()));
     await deleteRuns(client, userId);
     await deleteRegistrationsWithoutResult(client, userId);
     await markStartedResultsDnf(client, userId);
