@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Checkpoint } from '../course';
+import type { Checkpoint, Course } from '../course';
 import type { LinePosition } from '../geo';
 import { createTextSchema, sexSchema, timestampSchema, timeZoneSchema } from './fields';
 import {
@@ -119,4 +119,8 @@ export interface Race extends RaceSummary {
   /** Includes Start (order 0) and Finish. */
   checkpoints: Checkpoint[];
   categories: Category[];
+}
+
+export function getRaceCourse({ courseGeoJson, checkpoints }: Race): Course {
+  return { line: courseGeoJson.coordinates, checkpoints };
 }

@@ -1,5 +1,6 @@
 import type { TimingPlan, TrackingState } from '../tracking';
 import type { MatcherState } from '../tracking/matcher';
+import { getCoveredM } from '../tracking/odometer';
 import { getPausedMovementM } from '../tracking/unobservedMovement';
 
 /** The movement allowed during pauses is the greater of these two. */
@@ -19,6 +20,8 @@ export interface RaceProgress {
   skippedOrders: number[];
   /** The checkpoint after the last passage; null once the finish is passed. */
   nextOrder: number | null;
+  /** The distance run since the last passage. */
+  legCoveredM: number;
   finishElapsedMs: number | null;
   hasMovedWhilePaused: boolean;
   /** Like `hasMovedWhilePaused`, but already on the first, unconfirmed point after Resume. */
@@ -71,6 +74,7 @@ export function getRaceProgress(state: TrackingState, plan: TimingPlan): RacePro
       elapsedMs === null ? order : [],
     ),
     nextOrder: finishElapsedMs === null ? elapsedMsByOrder.length : null,
+    legCoveredM: getCoveredM(state.odometer) - matcher.legStartM,
     finishElapsedMs,
     hasMovedWhilePaused: state.pausedMovementM > limitM,
     isPausedMovementSuspected: state.pausedMovementM + unconfirmedM > limitM,

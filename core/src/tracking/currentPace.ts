@@ -21,11 +21,16 @@ export function addPaceSample(
   return [...samples.filter(([sampleMs]) => sampleMs >= windowStartMs), [elapsedMs, coveredM]];
 }
 
-/** Returns null in the first 100 m, when the runner has stopped, and when the samples are stale. */
-export function getSampledPaceSecPerKm(samples: PaceSample[], movingMs: number): number | null {
+export function getSampledSpeedMps(samples: PaceSample[]): number {
   const [firstMs, firstM] = samples[0] ?? [0, 0];
   const [lastMs, lastM] = samples.at(-1) ?? [0, 0];
-  const isMoving = lastM - firstM > (MIN_MOVING_SPEED_MPS * (lastMs - firstMs)) / MS_PER_SECOND;
-  if (!isMoving || lastM < MIN_PACE_DISTANCE_M || movingMs - lastMs > PACE_WINDOW_MS) return null;
-  return getPaceSecPerKm(lastMs - firstMs, lastM - firstM);
+  return lastMs === firstMs ? 0 : (MS_PER_SECOND * (lastM - firstM)) / (lastMs - firstMs);
+}
+
+/** Returns null in the first 100 m, when the runner has stopped, and when the samples are stale. */
+export function getSampledPaceSecPerKm(samples: PaceSample[], movingMs: number): number | null {
+  const [lastMs, lastM] = samples.at(-1) ?? [0, 0];
+  if (lastM < MIN_PACE_DISTANCE_M || movingMs - lastMs > PACE_WINDOW_MS) return null;
+  const speedMps = getSampledSpeedMps(samples);
+  return speedMps < MIN_MOVING_SPEED_MPS ? null : getPaceSecPerKm(MS_PER_SECOND, speedMps);
 }

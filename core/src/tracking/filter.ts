@@ -74,7 +74,7 @@ export function filterPoint(filter: FilterState, point: TimedPoint): FilterResul
     : { filter: { reference, candidates }, steps: [] };
 }
 
-/** At the end of a segment, accepts the candidates that nothing can confirm and nothing contradicts. */
+/** At the end of the run, accepts the unconfirmed candidates if they agree with the reference. */
 export function flushFilter({ reference, candidates }: FilterState): FilterResult {
   const [firstCandidate] = candidates;
   const isContinuous = reference && firstCandidate && isReachable(reference, firstCandidate);

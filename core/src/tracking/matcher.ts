@@ -1,7 +1,7 @@
 import { getDistanceM } from '../geo';
+import { estimateFinishPassage } from './finishTiming';
 import {
   estimateCheckpointPassage,
-  estimateFinishPassage,
   type MeasuredStep,
   type PassageEstimate,
 } from './passageTiming';

@@ -10,7 +10,7 @@ const RECENT_WINDOW_MS = 5000;
 const MIN_RUNNING_SPEED_MPS = 2;
 
 /** In units of accuracy. Shorter chords add noise, and longer ones cut corners. */
-const RUNNING_CHORD_FACTOR = 1.25;
+const RUNNING_CHORD_FACTOR = 1.1;
 
 /** In units of accuracy: further than the position of a stationary receiver drifts. */
 const SLOW_CHORD_FACTOR = 3;

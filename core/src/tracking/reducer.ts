@@ -1,4 +1,4 @@
-import { addPaceSample, type PaceSample } from './currentPace';
+import { addPaceSample, getSampledSpeedMps, type PaceSample } from './currentPace';
 import { filterPoint, type FilterResult, type FilterState, flushFilter } from './filter';
 import {
   advanceMatcher,
@@ -62,7 +62,12 @@ function reduceStep(state: TrackingState, step: Step, plan: TimingPlan | null): 
 
   const previousPoint = state.odometer.recentPoints.at(-1) ?? null;
   const startedMatcher = previousPoint ? null : startMatcher(step.to, plan);
-  const measuredStep = { ...step, coveredM, speedMps: getRecentSpeedMps(odometer) };
+  const measuredStep = {
+    ...step,
+    coveredM,
+    recentSpeedMps: getRecentSpeedMps(odometer),
+    sustainedSpeedMps: getSampledSpeedMps(paceSamples),
+  };
   return {
     ...state,
     odometer,

@@ -1,6 +1,7 @@
 import type { Checkpoint, Course } from '../course';
 import {
   getClosestApproach,
+  getDistanceM,
   getPositionAtOffset,
   getVector,
   interpolateNumber,
@@ -12,8 +13,8 @@ import {
 /** Position noise can carry a runner this far from the course towards a checkpoint. */
 const VISIT_MARGIN_M = 10;
 
-/** The finish line is perpendicular to this last part of the course. */
-const FINISH_STRAIGHT_M = 10;
+/** The finish line is perpendicular to the course's last chord of this length. */
+const FINISH_CHORD_M = 15;
 
 export interface PlannedCheckpoint extends Checkpoint {
   /** The `distanceFromStartM` at which the course last comes near the checkpoint before it is due. */
@@ -76,10 +77,13 @@ function findVisits(line: MeasuredLine, checkpoint: Checkpoint, expectedOffsetM:
 }
 
 function getFinishDirection(line: MeasuredLine, finishOffsetM: number): Vector {
-  const { eastM, northM } = getVector(
-    getPositionAtOffset(line, finishOffsetM - FINISH_STRAIGHT_M),
-    getPositionAtOffset(line, finishOffsetM),
-  );
+  const finish = getPositionAtOffset(line, finishOffsetM);
+  // A recorded course can end in a cluster of points, logged while its author stood at the finish.
+  let offsetM = finishOffsetM;
+  while (offsetM > 0 && getDistanceM(getPositionAtOffset(line, offsetM), finish) < FINISH_CHORD_M) {
+    offsetM -= 1;
+  }
+  const { eastM, northM } = getVector(getPositionAtOffset(line, offsetM), finish);
   const bearing = Math.atan2(eastM, northM);
   return { eastM: Math.sin(bearing), northM: Math.cos(bearing) };
 }

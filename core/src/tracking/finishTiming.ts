@@ -1,0 +1,70 @@
+import type { Checkpoint } from '../course';
+import { getClosestApproach, getDistanceM, getDotProduct, getVector, type Vector } from '../geo';
+import { MS_PER_SECOND } from '../time';
+import { getAccuracyM } from './filter';
+import {
+  createEstimate,
+  finalizeOnExit,
+  type MeasuredStep,
+  type PassageEstimate,
+} from './passageTiming';
+import { getOuterRadiusM } from './timingPlan';
+
+/** Below this speed, movement towards the finish line may be position noise. */
+const MIN_APPROACH_SPEED_MPS = 1;
+
+/** Half of a wide road. */
+const LINE_HALF_WIDTH_M = 10;
+
+/** A runner who is reported this close to the finish line may really be on it. */
+const MIN_LINE_TOLERANCE_M = 12;
+const LINE_TOLERANCE_ACCURACY_FACTOR = 2;
+
+function isAtLine({ gapM }: PassageEstimate, { to }: MeasuredStep): boolean {
+  return gapM <= Math.max(MIN_LINE_TOLERANCE_M, LINE_TOLERANCE_ACCURACY_FACTOR * getAccuracyM(to));
+}
+
+/** Interpolates the crossing if `step` contains it, and otherwise predicts it from the speed. */
+function estimateCrossing(
+  step: MeasuredStep,
+  finish: Checkpoint,
+  direction: Vector,
+): PassageEstimate {
+  const { from, to, coveredM } = step;
+  const remainingBeforeM = getDotProduct(getVector(from, finish), direction);
+  const remainingM = getDotProduct(getVector(to, finish), direction);
+  if (remainingBeforeM > 0 && remainingM <= 0) {
+    const fraction = remainingBeforeM / (remainingBeforeM - remainingM);
+    return { ...createEstimate(step, fraction, 0), isFinal: true };
+  }
+
+  const speedMps = Math.max(step.sustainedSpeedMps, MIN_APPROACH_SPEED_MPS);
+  const elapsedMs = to.elapsedMs + (MS_PER_SECOND * Math.max(0, remainingM)) / speedMps;
+  const gapM = Math.max(Math.abs(remainingM), getDistanceM(to, finish) - LINE_HALF_WIDTH_M);
+  return { elapsedMs, coveredM, gapM, isFinal: Math.round(gapM) === 0 };
+}
+
+/**
+ * The finish is timed where the track crosses the line. Position noise can keep a runner who stops
+ * on the line from crossing it, so a prediction made at the line is also the latest possible time.
+ */
+export function estimateFinishPassage(
+  previous: PassageEstimate | null,
+  step: MeasuredStep,
+  finish: Checkpoint,
+  direction: Vector,
+): PassageEstimate | null {
+  if (getClosestApproach(step.from, step.to, finish).distanceM >= getOuterRadiusM(finish)) {
+    return finalizeOnExit(previous, step, finish);
+  }
+
+  const crossing = estimateCrossing(step, finish, direction);
+  if (previous && isAtLine(previous, step) && previous.elapsedMs <= crossing.elapsedMs) {
+    return { ...previous, isFinal: crossing.isFinal || previous.elapsedMs <= step.to.elapsedMs };
+  }
+  if (crossing.isFinal) return crossing;
+
+  const isApproaching =
+    !previous || (crossing.gapM < previous.gapM && step.recentSpeedMps >= MIN_APPROACH_SPEED_MPS);
+  return finalizeOnExit(isApproaching ? crossing : previous, step, finish);
+}
