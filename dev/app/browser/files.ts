@@ -1,0 +1,53 @@
+import type { FilePicker, SharingGateway } from '@chipless/mobile/src/services/device/files';
+import type { StickerGateway } from '@chipless/mobile/src/services/device/sticker';
+import html2canvas from 'html2canvas';
+
+const STICKER_FILE_NAME = 'chipless-sticker.png';
+
+function downloadFile(url: string, name: string): void {
+  Object.assign(document.createElement('a'), { href: url, download: name }).click();
+}
+
+export const filePicker: FilePicker = {
+  async pickFile() {
+    const input = Object.assign(document.createElement('input'), { type: 'file' });
+    await new Promise((resolve) => {
+      input.addEventListener('change', resolve);
+      input.addEventListener('cancel', resolve);
+      input.click();
+    });
+    const file = input.files?.[0];
+    if (!file) return null;
+    return {
+      name: file.name,
+      sizeBytes: file.size,
+      readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    };
+  },
+};
+
+export const sharing: SharingGateway = {
+  async shareText(text) {
+    window.prompt('A phone opens the share sheet with this text:', text);
+  },
+  async shareFile({ name, mimeType, bytes }) {
+    downloadFile(URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType })), name);
+  },
+};
+
+export const sticker: StickerGateway = {
+  async capturePng(view) {
+    // In react-native-web, a view's ref is its DOM element.
+    const canvas = await html2canvas(view as unknown as HTMLElement, {
+      backgroundColor: null,
+      scale: 3,
+      logging: false,
+    });
+    return canvas.toDataURL();
+  },
+  async saveToPhotos(uri) {
+    downloadFile(uri, STICKER_FILE_NAME);
+    return 'saved';
+  },
+  sharePng: async (uri) => downloadFile(uri, STICKER_FILE_NAME),
+};
