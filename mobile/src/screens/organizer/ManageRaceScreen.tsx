@@ -1,3 +1,4 @@
+import { getRaceCourse } from '@chipless/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,10 +39,7 @@ export function ManageRaceScreen({ route, navigation }: ScreenProps<'ManageRace'
               onPress={() => navigation.navigate('Results', { raceId })}
             />
           </Card>
-          <RouteMap
-            course={{ line: race.courseGeoJson.coordinates, checkpoints: race.checkpoints }}
-            height={MAP_HEIGHT}
-          />
+          <RouteMap course={getRaceCourse(race)} height={MAP_HEIGHT} />
         </ScrollScreen>
       )}
     </QueryView>

@@ -17,9 +17,12 @@ export function getCategoryValues(category: Category): CategoryFormValues {
   return { ...category, minAge: String(category.minAge), maxAge: String(category.maxAge) };
 }
 
-const categoryListSchema = z
-  .array(z.looseObject({ minAge: numberTextSchema, maxAge: numberTextSchema }))
-  .pipe<z.ZodType<Category[]>>(updateRaceSchema.shape.categories)
+const numberFieldsSchema: z.ZodType = z.array(
+  z.looseObject({ minAge: numberTextSchema, maxAge: numberTextSchema }),
+);
+
+const categoryListSchema = numberFieldsSchema
+  .pipe(updateRaceSchema.shape.categories)
   .transform((categories) => categories.sort((first, second) => first.minAge - second.minAge));
 
 /**

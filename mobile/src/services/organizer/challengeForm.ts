@@ -1,10 +1,6 @@
-import {
-  type CreateChallengeRequest,
-  createChallengeSchema,
-  numberTextSchema,
-} from '@chipless/core';
+import { createChallengeSchema, numberTextSchema } from '@chipless/core';
 import { z } from 'zod';
 
-export const challengeFormSchema = z
-  .looseObject({ targetKm: numberTextSchema })
-  .pipe<z.ZodType<CreateChallengeRequest>>(createChallengeSchema);
+const numberFieldsSchema: z.ZodType = z.looseObject({ targetKm: numberTextSchema });
+
+export const challengeFormSchema = numberFieldsSchema.pipe(createChallengeSchema);

@@ -1,0 +1,234 @@
+import { createGpx, createStraightLine } from '@chipless/core/test/geometry';
+import { screen } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+
+import { INITIAL_NOW_MS, launchSignedInPhone, pressFirstStart, server } from '../../../../test';
+import { fillRaceForm, launchOrganizerPhone, readLastSharedFile } from '../../../../test/organizer';
+import { pickDateOrTime } from '../../../../test/pickers';
+
+/** Zoë has bib 1 and Ben has bib 2. */
+async function launchWithRace() {
+  const phone = await launchOrganizerPhone();
+  const race = await server.createRace({ name: 'Riverside Run' }, phone.user);
+  const zoe = await server.createUser({ displayName: 'Zoë' });
+  await server.registerRunner(zoe, race.id);
+  await server.registerRunner(await server.createUser({ displayName: 'Ben' }), race.id);
+  return { phone, race, zoe };
+}
+
+describe('My races', () => {
+  test('leads a new organizer to Create race', async () => {
+    const phone = await launchOrganizerPhone();
+    await phone.press('My races');
+    expect(screen.getByText('No races yet')).toBeVisible();
+
+    await phone.press('Create race');
+
+    expect(phone.getScreenName()).toBe('CreateRace');
+  });
+
+  test('reopens a draft at its preview', async () => {
+    const phone = await launchOrganizerPhone();
+    await phone.press('My races');
+    await fillRaceForm(phone);
+    await phone.press('Preview course');
+    await phone.goBack();
+
+    await phone.press('Riverside Run');
+
+    expect(screen.getByText('5 checkpoints + finish')).toBeVisible();
+  });
+
+  test('shows the last list while offline', async () => {
+    const { phone } = await launchWithRace();
+    await phone.press('My races');
+    await phone.goBack();
+    await phone.setAirplaneMode(true);
+
+    await phone.press('My races');
+
+    expect(screen.getByText('Riverside Run')).toBeVisible();
+    expect(screen.getByText(/You're offline/)).toBeVisible();
+  });
+});
+
+describe('Registrations', () => {
+  async function openRegistrations() {
+    const { phone, race } = await launchWithRace();
+    await phone.openScreen('Registrations', { raceId: race.id });
+    return { phone, race };
+  }
+
+  test('offers a retry after a failed load', async () => {
+    const phone = await launchOrganizerPhone();
+    const race = await server.createRace({}, phone.user);
+    phone.network.addFault({ type: 'serverError', count: 1 });
+    await phone.openScreen('Registrations', { raceId: race.id });
+
+    await phone.press('Retry');
+
+    expect(screen.getByText('No registrations yet')).toBeVisible();
+  });
+
+  test('renumbers a bib', async () => {
+    const { phone } = await openRegistrations();
+
+    await phone.press('Change bib: Zoë');
+    await phone.typeText('Bib', ' 101 ');
+    await phone.press('Save');
+
+    expect(screen.getAllByLabelText(/^Bib /).map(({ props }) => props.children)).toEqual([2, 101]);
+  });
+
+  test('refuses a bib that is in use, and keeps what was typed', async () => {
+    const { phone } = await openRegistrations();
+
+    await phone.press('Change bib: Zoë');
+    await phone.typeText('Bib', '2');
+    await phone.press('Save');
+
+    expect(screen.getByText(/^Bib 2 is/)).toBeVisible();
+    expect(screen.getByDisplayValue('2')).toBeVisible();
+  });
+
+  test('withdraws an athlete', async () => {
+    const { phone } = await openRegistrations();
+
+    await phone.press('Withdraw: Ben');
+    await phone.press('Withdraw athlete');
+
+    expect(screen.getByText('Withdrawn')).toBeVisible();
+    expect(screen.queryByLabelText('Withdraw: Ben')).toBeNull();
+  });
+
+  test('shares the CSV file with its byte order mark and accents', async () => {
+    const { phone, race } = await openRegistrations();
+
+    await phone.press('Export CSV');
+
+    expect(shareAsync).toHaveBeenLastCalledWith(
+      expect.stringContaining(`/${race.publicSlug}-registrations.csv`),
+      { mimeType: 'text/csv' },
+    );
+    expect((await readLastSharedFile()).toString()).toMatch(/^\ufeff.*Zoë/s);
+  });
+});
+
+describe('Results', () => {
+  async function openResultOfZoe() {
+    const { phone, race, zoe } = await launchWithRace();
+    const startedAt = INITIAL_NOW_MS - 1_800_000;
+    await server.uploadRun(zoe, { line: createStraightLine(3000), startedAt, raceId: race.id });
+    await phone.openScreen('Results', { raceId: race.id });
+    await phone.press(/Zoë/);
+    return phone;
+  }
+
+  test('needs a reason for a disqualification', async () => {
+    const phone = await openResultOfZoe();
+    await phone.press('Disqualify: Zoë');
+
+    await phone.press('Disqualify');
+
+    expect(screen.getByText('Enter a reason')).toBeVisible();
+  });
+
+  test('restores the position when a disqualification is undone', async () => {
+    const phone = await openResultOfZoe();
+    await phone.press('Disqualify: Zoë');
+    await phone.typeText('Reason', 'Rode a bicycle');
+    await phone.press('Disqualify');
+    expect(screen.queryByLabelText(/^Position 1, Zoë/)).toBeNull();
+
+    await phone.press('Undo DQ: Zoë');
+    await phone.press('Undo DQ');
+
+    expect(screen.getByLabelText(/^Position 1, Zoë/)).toBeVisible();
+  });
+});
+
+describe('Create challenge', () => {
+  async function openFilledForm(timeZone?: string) {
+    const phone = await launchOrganizerPhone({ timeZone });
+    await phone.openScreen('CreateChallenge');
+    await phone.typeText('Challenge name', 'April Marathon');
+    await phone.typeText('Target (km)', '42,2');
+    await pickDateOrTime(phone, 'First day', '2027-04-04');
+    await pickDateOrTime(phone, 'Last day', '2027-04-30');
+    return phone;
+  }
+
+  test.each(['Pacific/Auckland', 'America/Los_Angeles'])(
+    'saves the picked days in %s',
+    async (timeZone) => {
+      const phone = await openFilledForm(timeZone);
+
+      await phone.press('Publish challenge');
+
+      expect((await phone.user.get('/challenges')).body).toMatchObject([
+        { name: 'April Marathon', targetKm: 42.2, from: '2027-04-04', to: '2027-04-30' },
+      ]);
+    },
+  );
+
+  test('refuses a last day before the first', async () => {
+    const phone = await openFilledForm();
+    await pickDateOrTime(phone, 'Last day', '2027-04-03');
+
+    await phone.press('Publish challenge');
+
+    expect(screen.getByText('The last day is before the first day')).toBeVisible();
+  });
+
+  test('leads to the new challenge in the list', async () => {
+    const phone = await openFilledForm();
+    await phone.press('Publish challenge');
+
+    await phone.press('See challenges');
+
+    expect(screen.getByText('April Marathon')).toBeVisible();
+  });
+});
+
+test('race day: create, publish, register, run, disqualify, publish results and export', async () => {
+  const line = createStraightLine(600);
+  let phone = await launchOrganizerPhone();
+  const organizer = phone.user;
+  await fillRaceForm(phone, createGpx(line));
+  await pickDateOrTime(phone, 'Start window opens: date', '2027-03-06');
+  await phone.typeText('Checkpoint spacing (km)', '0,3');
+  await phone.press('Preview course');
+  await phone.press('Publish');
+  await phone.press('Publish race');
+
+  phone = await launchSignedInPhone({ user: await server.createUser({ displayName: 'Zoë' }) });
+  await phone.press('Races', 'tab');
+  await phone.press('Riverside Run');
+  await pickDateOrTime(phone, 'Date of birth', '1990-06-01');
+  await phone.press('Female');
+  await phone.press('Register');
+  await phone.press('Start');
+  await pressFirstStart(phone);
+  await phone.lockScreen();
+  await phone.moveAlongLine(createStraightLine(660), { speedMps: 4.5 });
+  await phone.unlockScreen();
+  await phone.hold('Finish', 1.2);
+  await phone.advanceSeconds(5);
+
+  phone = await launchSignedInPhone({ user: organizer });
+  await phone.press('My races');
+  await phone.press('Riverside Run');
+  await phone.press('Manage results');
+  await phone.press('Position 1, Zoë, Bib 1, 30–39, Finish, 2:14');
+  await phone.press('Disqualify: Zoë');
+  await phone.typeText('Reason', 'Rode a bicycle');
+  await phone.press('Disqualify');
+  await phone.press('Publish results');
+  await phone.press('Publish results');
+  expect(screen.getByText('The results are published.')).toBeVisible();
+
+  await phone.goBack();
+  await phone.press('Registrations');
+  await phone.press('Export CSV');
+  expect((await readLastSharedFile()).toString()).toMatch(/1,Zoë,30–39,.*Rode a bicycle/);
+});
