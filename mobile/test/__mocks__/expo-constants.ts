@@ -1,0 +1,3 @@
+import { API_URL } from '../os/network';
+
+export default { expoConfig: { extra: { apiUrl: API_URL } } };

@@ -1,0 +1,7 @@
+export function useFonts() {
+  return [true, null];
+}
+
+export function isLoaded() {
+  return true;
+}
