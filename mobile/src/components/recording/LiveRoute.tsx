@@ -1,0 +1,46 @@
+import type { Course, LinePosition } from '@chipless/core';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useCourse } from './useCourse';
+import { useRace } from '../../hooks/useRace';
+import { RouteMap } from '../map/RouteMap';
+import { Card, Icon, Text } from '../ui';
+
+const MAP_HEIGHT = 240;
+
+interface LiveRouteProps {
+  raceId?: string;
+  route: LinePosition[][];
+}
+
+/** Tiles would cost battery and data, and tell the map provider where the runner is. */
+function OpenRouteMap({ course, route }: { course?: Course; route: LinePosition[][] }): ReactNode {
+  const { t } = useTranslation();
+  if (course || route.some((line) => line.length > 0)) {
+    return (
+      <RouteMap course={course} route={route} height={MAP_HEIGHT} showTiles={false} isRouteOpen />
+    );
+  }
+  return (
+    <Card style={styles.emptyMap}>
+      <Icon name="map-outline" size={32} color="secondaryText" />
+      <Text variant="label" color="secondaryText" align="center">
+        {t('run.routePending')}
+      </Text>
+    </Card>
+  );
+}
+
+function RaceRouteMap({ raceId, route }: Required<LiveRouteProps>): ReactNode {
+  return <OpenRouteMap course={useCourse(useRace(raceId).data)} route={route} />;
+}
+
+export const LiveRoute = memo(function LiveRoute({ raceId, route }: LiveRouteProps): ReactNode {
+  return raceId ? <RaceRouteMap raceId={raceId} route={route} /> : <OpenRouteMap route={route} />;
+});
+
+const styles = StyleSheet.create({
+  emptyMap: { height: MAP_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+});
