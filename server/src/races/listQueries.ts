@@ -4,7 +4,7 @@ import { RACE_COLUMNS, type RaceRecord, type RaceRow, toRaceRecord } from './que
 import type { Queryable } from '../db/pool';
 
 /** Compared element by element. `sortMs` is the start of the window, negated for a closed race. */
-export type RaceSortKey = [isClosed: boolean, sortMs: number, id: string];
+type RaceSortKey = [isClosed: boolean, sortMs: number, id: string];
 
 interface RacePageQuery {
   /** Selects this organizer's races, drafts included. Null selects every published race. */

@@ -36,8 +36,8 @@ export function createRankingRouter(
   router.use('/live/assets', express.static(ASSET_DIRECTORY));
   router.use('/live/fonts', express.static(FONT_DIRECTORY, { maxAge: '30d' }));
 
-  // Whoever changes a race or a registration sees it at once. Passages wait for the cache to expire.
-  router.use(['/races', '/registrations'], (request, response, next) => {
+  // A user sees their own change at once. Run uploads are too frequent to clear the cache.
+  router.use(['/me', '/races', '/registrations'], (request, response, next) => {
     response.once('finish', () => {
       if (request.method === 'GET' || response.statusCode >= 400) return;
       jsonCache.clear();

@@ -1,0 +1,62 @@
+import { MS_PER_HOUR } from '@chipless/core';
+import { afterAll, expect, test, vi } from 'vitest';
+
+import { createPublishedRace, startRacer } from '../../../test/races';
+import { setUpTestServer } from '../../../test/setUpTestServer';
+import { createTestUser } from '../../../test/users';
+import { createApp } from '../../createApp';
+import { drainHttpServer, startHttpServer } from '../../http/httpServer';
+import { createReplyCache } from '../replyCache';
+
+const testServer = await setUpTestServer();
+const cachingApp = createApp(testServer, { rankingCacheTtlMs: MS_PER_HOUR });
+const httpServer = await startHttpServer(cachingApp, { host: '127.0.0.1', port: 0 });
+afterAll(() => drainHttpServer(httpServer));
+
+const server = { ...testServer, url: `http://127.0.0.1:${httpServer.address().port}` };
+const organizer = await createTestUser(server, { roles: ['organizer'] });
+
+test('shares one load between concurrent requests', async () => {
+  const { publicSlug } = await createPublishedRace(organizer);
+  const serialize = vi.fn(JSON.stringify);
+  const cache = createReplyCache(server, 500, serialize);
+
+  await Promise.all([cache.getReply(publicSlug), cache.getReply(publicSlug)]);
+
+  expect(serialize).toHaveBeenCalledOnce();
+});
+
+test('loads again once the entry has expired', async () => {
+  const race = await createPublishedRace(organizer);
+  const cache = createReplyCache(server, 1, JSON.stringify);
+  await cache.getReply(race.publicSlug);
+
+  await startRacer(server, race, 'Ada');
+
+  await expect
+    .poll(async () => String((await cache.getReply(race.publicSlug)).body))
+    .toContain('Ada');
+});
+
+test('keeps the cached ranking across a run upload', async () => {
+  const race = await createPublishedRace(organizer);
+  const ada = await startRacer(server, race, 'Ada');
+  const { body: cachedRanking } = await organizer.get(`/races/${race.publicSlug}/ranking`);
+
+  await ada.runPast(1000);
+
+  expect((await organizer.get(`/races/${race.publicSlug}/ranking`)).body).toEqual(cachedRanking);
+});
+
+test("shows the organizer's disqualification at once", async () => {
+  const race = await createPublishedRace(organizer);
+  const { registration } = await startRacer(server, race, 'Ada');
+  await organizer.get(`/races/${race.publicSlug}/ranking`);
+
+  await organizer.put(`/registrations/${registration.id}/disqualification`, {
+    reason: 'Took a bus',
+  });
+
+  const { body } = await organizer.get(`/races/${race.publicSlug}/ranking`);
+  expect(body.entries).toMatchObject([{ status: 'dq' }]);
+});

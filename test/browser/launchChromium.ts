@@ -1,0 +1,10 @@
+import { execFileSync } from 'node:child_process';
+
+import { type Browser, chromium } from 'playwright-core';
+
+/** Launches the executable at CHROMIUM_PATH, by default the `chromium` on PATH. */
+export function launchChromium(): Promise<Browser> {
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  return chromium.launch({ executablePath });
+}
