@@ -68,3 +68,9 @@ export function estimateFinishPassage(
     !previous || (crossing.gapM < previous.gapM && step.recentSpeedMps >= MIN_APPROACH_SPEED_MPS);
   return finalizeOnExit(isApproaching ? crossing : previous, step, finish);
 }
+
+/** A tap on Finish at the line ends the race time. Further out the prediction stands, so it gains nothing. */
+export function limitToEndOfRun(estimate: PassageEstimate, movingMs: number): PassageEstimate {
+  if (estimate.gapM > MIN_LINE_TOLERANCE_M) return estimate;
+  return { ...estimate, elapsedMs: Math.min(estimate.elapsedMs, movingMs) };
+}

@@ -1,5 +1,5 @@
 import { getDistanceM } from '../geo';
-import { estimateFinishPassage } from './finishTiming';
+import { estimateFinishPassage, limitToEndOfRun } from './finishTiming';
 import {
   estimateCheckpointPassage,
   type MeasuredStep,
@@ -35,6 +35,7 @@ export function startMatcher(firstPoint: TimedPoint, { checkpoints }: TimingPlan
     distanceM <= getOuterRadiusM(start) + getUnobservedAllowanceM(firstPoint.elapsedMs);
   const isOnFirstLeg = distanceM < next.distanceFromStartM - start.distanceFromStartM;
   if (!isReachable || !isOnFirstLeg) return createMatcher();
+  // Negation would give -0, which JSON does not preserve.
   return { elapsedMsByOrder: [0], legStartM: 0 - distanceM, approach: null };
 }
 
@@ -95,8 +96,5 @@ export function advanceMatcher(
 export function flushMatcher(matcher: MatcherState, movingMs: number): MatcherState {
   if (!matcher.approach) return matcher;
   const { order, estimate } = matcher.approach;
-  return recordPassage(matcher, order, {
-    ...estimate,
-    elapsedMs: Math.min(estimate.elapsedMs, movingMs),
-  });
+  return recordPassage(matcher, order, limitToEndOfRun(estimate, movingMs));
 }
