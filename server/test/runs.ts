@@ -4,14 +4,17 @@ import {
   type CreateRunRequest,
   type LinePosition,
   MAX_BATCH_POINT_COUNT,
+  MS_PER_SECOND,
   type Run,
   type Segment,
   selectTrackPoints,
   type TrackPoint,
 } from '@chipless/core';
 import { createFixesAlongLine } from '@chipless/core/test/fixes';
+import type { Pool } from 'pg';
 
-import type { HttpClient, HttpReply } from './httpClient';
+import { getSuccessBody, type HttpClient } from './httpClient';
+import { INITIAL_NOW_MS } from './testServer';
 
 export interface RunOptions extends Partial<Omit<CreateRunRequest, 'id' | 'startedAt'>> {
   line: LinePosition[];
@@ -31,12 +34,6 @@ export interface StartedRun {
   /** By default, the run ends at its last point. */
   finishRun(segments?: Segment[]): Promise<Run>;
   getRun(): Promise<Run>;
-}
-
-/** Returns the body of a 2xx reply, and throws for any other. */
-export function getSuccessBody({ status, body }: HttpReply) {
-  if (status >= 300) throw new Error(`Request failed with ${status}: ${JSON.stringify(body)}`);
-  return body;
 }
 
 export async function startRun(
@@ -76,4 +73,17 @@ export async function uploadRun(
   const run = await startRun(runner, options);
   await run.uploadPoints();
   return isFinished ? run.finishRun() : run.getRun();
+}
+
+/** The bounds are in seconds after `INITIAL_NOW_MS`. */
+export function createSegments(...bounds: [from: number, to: number | null][]): Segment[] {
+  return bounds.map(([from, to]) => ({
+    startedAt: INITIAL_NOW_MS + from * MS_PER_SECOND,
+    endedAt: to === null ? null : INITIAL_NOW_MS + to * MS_PER_SECOND,
+  }));
+}
+
+export async function countPoints(pool: Pool, runId: string): Promise<number> {
+  const { rows } = await pool.query('SELECT count(*) FROM track_points WHERE run_id = $1', [runId]);
+  return rows[0].count;
 }

@@ -12,22 +12,15 @@ import { selectOptionalRun, selectRunSummaries, selectSourceIds } from './querie
 import { selectEligibleRaces } from './queries/races';
 import type { RunKey } from './types';
 import type { Queryable } from '../db/pool';
-import { createNotFoundError, HttpError } from '../http/HttpError';
+import { formatCursor, parseCursor } from '../http/cursors';
+import { createNotFoundError } from '../http/HttpError';
 
 const PAGE_SIZE = 30;
 
 /** One day more than the import screen lists, so that it covers every time zone. */
 const RECENT_IMPORT_PERIOD_MS = 31 * MS_PER_DAY;
 
-/** A cursor is the `startedAt` and `id` of the previous page's last run, joined by an underscore. */
 const cursorSchema = z.tuple([timestampSchema, idSchema]);
-
-function parseCursor(cursor: string): Pick<RunSummary, 'startedAt' | 'id'> {
-  const { data } = cursorSchema.safeParse(cursor.split('_'));
-  if (!data) throw new HttpError(400, 'invalid_request', 'The page does not exist (cursor)');
-  const [startedAt, id] = data;
-  return { startedAt, id };
-}
 
 export async function getRun(db: Queryable, key: RunKey): Promise<Run> {
   const run = await selectOptionalRun(db, key);
@@ -42,11 +35,11 @@ export async function listRuns(
   userId: string,
   cursor: string | undefined,
 ): Promise<Page<RunSummary>> {
-  const previousRun = cursor ? parseCursor(cursor) : undefined;
-  const runs = await selectRunSummaries(db, userId, previousRun, PAGE_SIZE + 1);
+  const afterKey = cursor ? parseCursor(cursorSchema, cursor) : null;
+  const runs = await selectRunSummaries(db, userId, afterKey, PAGE_SIZE + 1);
   const items = runs.slice(0, PAGE_SIZE);
   const lastRun = runs.length > PAGE_SIZE ? items.at(-1) : undefined;
-  return { items, nextCursor: lastRun ? `${lastRun.startedAt}_${lastRun.id}` : null };
+  return { items, nextCursor: lastRun ? formatCursor([lastRun.startedAt, lastRun.id]) : null };
 }
 
 export function listImportedSourceIds(

@@ -5,6 +5,7 @@ import { replayPointLog } from './pointLog';
 import {
   type Eligibility,
   lockRaceKey,
+  lockRegistration,
   selectEligibility,
   selectOptionalTimedRace,
 } from './queries/races';
@@ -28,6 +29,7 @@ async function requireEligibleRace(
 ): Promise<TimedRace> {
   const race = await selectOptionalTimedRace(client, raceId);
   if (!race) throw createNotFoundError('Race');
+  await lockRegistration(client, key.userId, raceId);
   const eligibility = await selectEligibility(client, key, raceId);
   if (eligibility !== 'eligible') {
     throw new HttpError(409, eligibility, INELIGIBILITY_MESSAGES[eligibility]);

@@ -66,11 +66,11 @@ export async function selectOptionalRun(
   };
 }
 
-/** Returns ended runs, newest first, that come after `lastRun` in that order. */
+/** Returns ended runs, newest first, that come after `afterKey` in that order. */
 export async function selectRunSummaries(
   db: Queryable,
   userId: string,
-  lastRun: Pick<RunSummary, 'startedAt' | 'id'> | undefined,
+  afterKey: [startedAt: string, id: string] | null,
   maxRowCount: number,
 ): Promise<RunSummary[]> {
   const { rows } = await db.query<SummaryRow>(
@@ -80,7 +80,7 @@ export async function selectRunSummaries(
        AND ($2::timestamptz IS NULL OR (runs.started_at, runs.id) < ($2, $3))
      ORDER BY runs.started_at DESC, runs.id DESC
      LIMIT $4`,
-    [userId, lastRun && new Date(lastRun.startedAt), lastRun?.id, maxRowCount],
+    [userId, afterKey && new Date(afterKey[0]), afterKey?.[1], maxRowCount],
   );
   return rows.map(toRunSummary);
 }

@@ -22,6 +22,7 @@ export async function upsertResult(
   await client.query(
     `INSERT INTO results (registration_id, run_id, status, ranked_elapsed_ms, paused_seconds)
      SELECT id, $1, $4, $5, $6 FROM registrations WHERE user_id = $2 AND race_id = $3
+     FOR NO KEY UPDATE
      ON CONFLICT (registration_id) DO UPDATE
      SET run_id = excluded.run_id, status = excluded.status,
        ranked_elapsed_ms = excluded.ranked_elapsed_ms, paused_seconds = excluded.paused_seconds
