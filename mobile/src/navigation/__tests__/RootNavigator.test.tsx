@@ -128,6 +128,7 @@ describe('open run', () => {
     await expireSession(phone);
 
     await phone.press('Open run');
+    await phone.advanceSeconds(1);
     await phone.press('Pause');
     await phone.press('Finish');
     await phone.advanceSeconds(3);

@@ -3,8 +3,15 @@ import { createStraightLine } from '@chipless/core/test/geometry';
 import type { TestUser } from '@chipless/server/test/users';
 import { screen } from '@testing-library/react-native';
 
-import { API_URL, INITIAL_NOW_MS, launchSignedInPhone, server, setTime } from '../../../../test';
-import { pickDate } from '../../../../test/pickers';
+import {
+  API_URL,
+  INITIAL_NOW_MS,
+  launchSignedInPhone,
+  pressFirstStart,
+  server,
+  setTime,
+} from '../../../../test';
+import { pickDateOrTime } from '../../../../test/pickers';
 
 const AFTER_START_WINDOW = '2027-03-06T10:00:01Z';
 
@@ -73,7 +80,7 @@ describe('registration', () => {
     await server.createRace({ categories: [{ label: 'F30', sex: 'F', minAge: 30, maxAge: 39 }] });
     const phone = await openRace();
 
-    await pickDate(phone, 'Date of birth', '1990-06-01');
+    await pickDateOrTime(phone, 'Date of birth', '1990-06-01');
     await phone.press('Female');
     await phone.press('Register');
 
@@ -127,8 +134,7 @@ describe('registration', () => {
     await phone.setAirplaneMode(true);
 
     await phone.press('Start');
-    expect(phone.getScreenName()).toBe('Run');
-    await phone.press('Start');
+    await pressFirstStart(phone);
 
     expect(phone.getOpenRun()?.race?.id).toBe(race.id);
   });
@@ -188,7 +194,9 @@ describe('registered runner', () => {
 
   test('sees the reason for a disqualification instead of Start', async () => {
     const { user, organizer, registrationPath } = await createRegistration();
-    await organizer.put(`${registrationPath}/disqualification`, { reason: 'Rode a {{bike}} & <b>' });
+    await organizer.put(`${registrationPath}/disqualification`, {
+      reason: 'Rode a {{bike}} & <b>',
+    });
 
     await openRace({ user });
 

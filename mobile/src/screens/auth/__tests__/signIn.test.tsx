@@ -1,0 +1,183 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchPhone, server } from '../../../../test';
+
+const EMAIL = 'ada@example.test';
+const PASSWORD = 'correct horse';
+
+async function createUserWithPassword() {
+  const user = await server.createUser();
+  await user.put('/me/password', { password: PASSWORD });
+  return user;
+}
+
+async function launchAndRequestCode(typedEmail = EMAIL) {
+  const phone = await launchPhone();
+  await phone.typeText('E-mail', typedEmail);
+  await phone.press('E-mail me a code');
+  return phone;
+}
+
+async function launchFirstUse() {
+  const phone = await launchAndRequestCode();
+  await phone.typeText('Code', await server.readSignInCode(EMAIL));
+  await phone.press('Verify code');
+  return phone;
+}
+
+describe('password', () => {
+  test('accepts the e-mail address in any letter case and with stray spaces', async () => {
+    const user = await createUserWithPassword();
+    const phone = await launchPhone();
+
+    await phone.typeText('E-mail', `  ${user.email.toUpperCase()} `);
+    await phone.typeText('Password', PASSWORD);
+    await phone.press('Sign in');
+
+    expect(phone.getScreenName()).toBe('Home');
+  });
+
+  test('reports a wrong password and keeps the address', async () => {
+    const user = await createUserWithPassword();
+    const phone = await launchPhone();
+
+    await phone.typeText('E-mail', user.email);
+    await phone.typeText('Password', 'wrong horse');
+    await phone.press('Sign in');
+
+    expect(screen.getByText(/e-mail address or password is wrong/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(user.email);
+  });
+
+  test('names each invalid field without sending a request', async () => {
+    const phone = await launchPhone();
+
+    await phone.typeText('E-mail', 'ada@');
+    await phone.press('Sign in');
+
+    expect(screen.getByText('Enter a valid e-mail address')).toBeOnTheScreen();
+    expect(screen.getByText('Enter your password')).toBeOnTheScreen();
+    expect(phone.network.requests).toEqual([]);
+  });
+});
+
+describe('e-mail code', () => {
+  test('opens the existing account for an address in any letter case and with stray spaces', async () => {
+    const user = await server.createUser({ displayName: 'Ada Runner' });
+    const phone = await launchAndRequestCode(` ${user.email.toUpperCase()}  `);
+
+    await phone.typeText('Code', await server.readSignInCode(user.email));
+    await phone.press('Verify code');
+
+    expect(screen.getByText('Ada Runner')).toBeOnTheScreen();
+  });
+
+  test('accepts a code pasted with spaces', async () => {
+    const phone = await launchAndRequestCode();
+    const code = await server.readSignInCode(EMAIL);
+
+    await phone.typeText('Code', ` ${code.slice(0, 3)} ${code.slice(3)} `);
+    await phone.press('Verify code');
+
+    expect(phone.getScreenName()).toBe('Onboarding');
+  });
+
+  test('reports an expired code', async () => {
+    const phone = await launchAndRequestCode();
+    await phone.advanceSeconds(601);
+
+    await phone.typeText('Code', await server.readSignInCode(EMAIL));
+    await phone.press('Verify code');
+
+    expect(screen.getByText(/The code is wrong or has expired/)).toBeOnTheScreen();
+  });
+
+  test('replaces an expired code with a new one', async () => {
+    const phone = await launchAndRequestCode();
+    await phone.advanceSeconds(601);
+
+    await phone.press('Send a new code');
+    await phone.typeText('Code', await server.readSignInCode(EMAIL));
+    await phone.press('Verify code');
+
+    expect(phone.getScreenName()).toBe('Onboarding');
+  });
+
+  test('requests one code for a double tap', async () => {
+    const phone = await launchPhone();
+    await phone.typeText('E-mail', EMAIL);
+
+    await phone.doublePress('E-mail me a code');
+
+    expect(phone.network.requests).toHaveLength(1);
+  });
+
+  test('keeps the typed address on the way back', async () => {
+    const phone = await launchAndRequestCode();
+
+    await phone.press('Back to sign-in');
+
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(EMAIL);
+  });
+
+  test('reports that the server cannot be reached', async () => {
+    const phone = await launchPhone();
+    await phone.setAirplaneMode(true);
+
+    await phone.typeText('E-mail', EMAIL);
+    await phone.press('E-mail me a code');
+
+    expect(screen.getByText(/can't reach the server/)).toBeOnTheScreen();
+  });
+});
+
+describe('first use', () => {
+  test.each([
+    ['Agree and continue', true],
+    ['Continue without location', false],
+  ])('saves the name and roles on "%s", with consent %s', async (label, locationConsent) => {
+    const phone = await launchFirstUse();
+
+    await phone.typeText('Name', ' Zoë  Müller ');
+    await phone.press('Both');
+    await phone.press('Continue');
+    await phone.press(label);
+
+    expect(await server.runSql('SELECT display_name, roles, location_consent FROM users')).toEqual([
+      {
+        display_name: 'Zoë Müller',
+        roles: ['runner', 'organizer'],
+        location_consent: locationConsent,
+      },
+    ]);
+  });
+
+  test('requires a name', async () => {
+    const phone = await launchFirstUse();
+
+    await phone.typeText('Name', '  ');
+    await phone.press('Continue');
+
+    expect(screen.getByText('Enter your name')).toBeOnTheScreen();
+  });
+
+  test('keeps the name when saving fails', async () => {
+    const phone = await launchFirstUse();
+    await phone.typeText('Name', 'Ada Runner');
+    await phone.press('Continue');
+    await phone.setAirplaneMode(true);
+
+    await phone.press('Agree and continue');
+    await phone.press('Back');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ada Runner');
+  });
+
+  test('returns to Sign-in for another account', async () => {
+    const phone = await launchFirstUse();
+
+    await phone.press('Use another account');
+
+    expect(phone.getScreenName()).toBe('SignIn');
+  });
+});
