@@ -4,7 +4,8 @@ import { dirname, join } from 'node:path';
 import express, { Router } from 'express';
 
 import { renderLivePage, renderNotFoundPage } from './livePage';
-import { createReplyCache, sendPreparedReply } from './replyCache';
+import { sendPreparedReply } from './preparedReply';
+import { createRankingCache } from './rankingCache';
 import type { AppContext } from '../context';
 import { createNotFoundError } from '../http/HttpError';
 
@@ -17,19 +18,18 @@ export function createRankingRouter(
   context: AppContext,
   cacheTtlMs: number = DEFAULT_CACHE_TTL_MS,
 ): Router {
-  const jsonCache = createReplyCache(context, cacheTtlMs, JSON.stringify);
-  const pageCache = createReplyCache(context, cacheTtlMs, renderLivePage);
+  const cache = createRankingCache(context, cacheTtlMs);
   const router = Router();
 
   router.get('/races/:slug/ranking', async (request, response) => {
-    const reply = await jsonCache.getReply(request.params.slug);
+    const reply = await cache.getReply(request.params.slug, 'json');
     if (!reply) throw createNotFoundError('Race');
-    sendPreparedReply(request, response.type('json'), reply);
+    sendPreparedReply(request, response, reply);
   });
 
   router.get('/live/:slug', async (request, response) => {
-    const reply = await pageCache.getReply(request.params.slug);
-    if (reply) sendPreparedReply(request, response.type('html'), reply);
+    const reply = await cache.getReply(request.params.slug, 'html');
+    if (reply) sendPreparedReply(request, response, reply);
     else response.status(404).send(renderNotFoundPage());
   });
 
@@ -38,10 +38,9 @@ export function createRankingRouter(
 
   // A user sees their own change at once. Run uploads are too frequent to clear the cache.
   router.use(['/me', '/races', '/registrations'], (request, response, next) => {
+    if (request.method === 'GET' || request.method === 'HEAD') return next();
     response.once('finish', () => {
-      if (request.method === 'GET' || response.statusCode >= 400) return;
-      jsonCache.clear();
-      pageCache.clear();
+      if (response.statusCode < 400) cache.clear();
     });
     next();
   });

@@ -6,7 +6,7 @@ import { setUpTestServer } from '../../../test/setUpTestServer';
 import { createTestUser } from '../../../test/users';
 import { createApp } from '../../createApp';
 import { drainHttpServer, startHttpServer } from '../../http/httpServer';
-import { createReplyCache } from '../replyCache';
+import { createRankingCache } from '../rankingCache';
 
 const testServer = await setUpTestServer();
 const cachingApp = createApp(testServer, { rankingCacheTtlMs: MS_PER_HOUR });
@@ -16,26 +16,35 @@ afterAll(() => drainHttpServer(httpServer));
 const server = { ...testServer, url: `http://127.0.0.1:${httpServer.address().port}` };
 const organizer = await createTestUser(server, { roles: ['organizer'] });
 
-test('shares one load between concurrent requests', async () => {
+test('shares one database read between concurrent requests', async () => {
   const { publicSlug } = await createPublishedRace(organizer);
-  const serialize = vi.fn(JSON.stringify);
-  const cache = createReplyCache(server, 500, serialize);
+  const query = vi.fn((text, values) => server.pool.query(text, values));
+  const cache = createRankingCache({ ...server, pool: { query } }, 500);
 
-  await Promise.all([cache.getReply(publicSlug), cache.getReply(publicSlug)]);
+  await Promise.all([cache.getReply(publicSlug, 'json'), cache.getReply(publicSlug, 'html')]);
 
-  expect(serialize).toHaveBeenCalledOnce();
+  expect(query.mock.calls.filter(([, values]) => values.includes(publicSlug))).toHaveLength(1);
 });
 
-test('loads again once the entry has expired', async () => {
+test('reuses the reply when a new read finds the same data', async () => {
+  const { publicSlug } = await createPublishedRace(organizer);
+  const cache = createRankingCache(server, 500);
+  const firstReply = await cache.getReply(publicSlug, 'json');
+
+  cache.clear();
+
+  expect(await cache.getReply(publicSlug, 'json')).toBe(firstReply);
+});
+
+test('reads again once the entry has expired', async () => {
   const race = await createPublishedRace(organizer);
-  const cache = createReplyCache(server, 1, JSON.stringify);
-  await cache.getReply(race.publicSlug);
+  const cache = createRankingCache(server, 1);
+  const getBody = async () => String((await cache.getReply(race.publicSlug, 'json')).body);
+  await getBody();
 
   await startRacer(server, race, 'Ada');
 
-  await expect
-    .poll(async () => String((await cache.getReply(race.publicSlug)).body))
-    .toContain('Ada');
+  await expect.poll(getBody).toContain('Ada');
 });
 
 test('keeps the cached ranking across a run upload', async () => {

@@ -168,7 +168,7 @@ summary::-webkit-details-marker {
 summary::after {
   content: '';
   grid-area: chevron;
-  place-self: center;
+  margin: 8px auto;
   width: 7px;
   height: 7px;
   border: solid;

@@ -1,4 +1,6 @@
-import { getRaceStatus, rankAthletes, type Ranking } from '@chipless/core';
+import { createHash } from 'node:crypto';
+
+import { type AthleteResult, type Checkpoint, getRaceStatus, type Ranking } from '@chipless/core';
 
 import { selectResults } from './queries';
 import type { AppContext } from '../context';
@@ -7,11 +9,23 @@ import { selectOptionalRaceBySlug } from '../races/queries';
 import { isSlug } from '../races/slug';
 import { toRegistration } from '../registrations/registration';
 
+/** Everything that a ranking is computed from. */
+export interface RankingSnapshot extends Omit<Ranking, 'entries'> {
+  checkpoints: Checkpoint[];
+  athletes: AthleteResult[];
+  /** Weak, because it ignores `updatedAt`, so that an unchanged ranking is a 304. */
+  etag: string;
+}
+
+function createWeakEtag(content: object): string {
+  return `W/"${createHash('sha1').update(JSON.stringify(content)).digest('base64url')}"`;
+}
+
 /** Returns null when no race has `slug`. */
-export async function getRanking(
+export async function loadSnapshot(
   { pool, clock }: AppContext,
   slug: string,
-): Promise<Ranking | null> {
+): Promise<RankingSnapshot | null> {
   const race = isSlug(slug) ? await selectOptionalRaceBySlug(pool, slug) : null;
   if (!race) return null;
 
@@ -19,12 +33,12 @@ export async function getRanking(
   const status = getRaceStatus(race, nowMs);
   const checkpoints = await selectCheckpoints(pool, race.id);
   const rows = await selectResults(pool, race.id);
-  const athletes = rows.map((row) => ({ ...row, ...toRegistration(row, status) }));
   const { name, distanceM, startWindowFrom, timeZone } = race;
   const finishOrder = checkpoints.length - 1;
-  return {
-    updatedAt: new Date(nowMs).toISOString(),
+  const content = {
     race: { name, status, distanceM, startWindowFrom, timeZone, finishOrder },
-    entries: rankAthletes(athletes, checkpoints),
+    checkpoints,
+    athletes: rows.map((row) => ({ ...row, ...toRegistration(row, status) })),
   };
+  return { ...content, updatedAt: new Date(nowMs).toISOString(), etag: createWeakEtag(content) };
 }
