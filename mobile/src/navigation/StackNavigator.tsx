@@ -42,7 +42,9 @@ export function StackNavigator({ stage }: { stage: NavigationStage }): ReactNode
       {(stage === 'signedOut' || stage === 'expired') && (
         <Stack.Screen name="SignIn" component={SignInScreen} options={NO_HEADER} />
       )}
-      {stage === 'firstUse' && <Stack.Screen name="Onboarding" component={OnboardingScreen} />}
+      {stage === 'firstUse' && (
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} options={NO_HEADER} />
+      )}
       {stage === 'signedIn' && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} options={NO_HEADER} />

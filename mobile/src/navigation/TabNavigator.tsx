@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { TabBar } from './TabBar';
 import type { TabRoutes } from './types';
 import { useOpenRunRedirect } from './useOpenRunRedirect';
-import { useUserRefresh } from '../hooks/useUserRefresh';
 import { ChallengesScreen } from '../screens/challenges/ChallengesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
@@ -17,7 +16,6 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   useOpenRunRedirect();
-  useUserRefresh();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

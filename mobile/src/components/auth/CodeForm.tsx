@@ -4,26 +4,26 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { useValidation } from '../../hooks/useValidation';
+import { useForm } from '../form/useForm';
 import { Button, Card, ErrorNotice, Input, Notice, Text } from '../ui';
 
 export function CodeForm({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
   const { t } = useTranslation();
   const { session, accountActions } = useServices();
-  const [code, setCode] = useState('');
   const [isResent, setIsResent] = useState(false);
-  const { fieldErrors, validateInput } = useValidation(verifyCodeSchema);
+  const form = useForm(verifyCodeSchema, () => ({ email, code: '' }));
 
   const verification = useAction(async () => {
     setIsResent(false);
-    const request = validateInput({ email, code });
-    if (request) await accountActions.signIn(await session.anonymousApi.verifyCode(request));
+    await form.submitValues(async (request) => {
+      await accountActions.signIn(await session.anonymousApi.verifyCode(request));
+    });
   });
 
   const resend = useAction(async () => {
     setIsResent(false);
     await session.anonymousApi.requestCode(email);
-    setCode('');
+    form.changeValues({ code: '' });
     setIsResent(true);
   });
 
@@ -35,9 +35,9 @@ export function CodeForm({ email, onBack }: { email: string; onBack: () => void 
       <Text color="secondaryText">{t('auth.code.message', { email })}</Text>
       <Input
         label={t('auth.code.label')}
-        value={code}
-        onChangeText={setCode}
-        error={fieldErrors.code}
+        value={form.values.code}
+        onChangeText={(code) => form.changeValues({ code })}
+        error={form.fieldErrors.code}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -6,8 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/useToday';
 import { getChallengeState } from '../../services/challenges/getChallengeState';
 import { space } from '../../theme';
-import { IconCircle } from '../home/IconCircle';
-import { Badge, Card, ProgressBar, Text } from '../ui';
+import { Badge, Card, IconCircle, ProgressBar, Text } from '../ui';
 
 interface ChallengeCardProps {
   challenge: Challenge;

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconCircle } from './IconCircle';
 import { space } from '../../theme';
-import { Button, Card, type IconName, Text } from '../ui';
+import { Button, Card, IconCircle, type IconName, Text } from '../ui';
 
 interface EmptySectionCardProps {
   section: 'week' | 'races' | 'challenges';

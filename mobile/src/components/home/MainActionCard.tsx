@@ -4,11 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconCircle } from './IconCircle';
 import { useClockValue } from '../../hooks/useClockValue';
 import { canStartRace } from '../../services/races/participation';
 import { radius, space, useColors } from '../../theme';
-import { Icon, Text, Touchable } from '../ui';
+import { Icon, IconCircle, Text, Touchable } from '../ui';
 
 /** Leads to a race that can start now, so that it is not recorded as a free run by mistake. */
 export function MainActionCard({ upcomingRaces }: { upcomingRaces: RaceSummary[] }): ReactNode {

@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconCircle } from './IconCircle';
 import { space } from '../../theme';
-import { type IconName, Text, Touchable } from '../ui';
+import { IconCircle, type IconName, Text, Touchable } from '../ui';
 
 interface ShortcutProps {
   icon: IconName;

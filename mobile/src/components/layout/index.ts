@@ -1,3 +1,4 @@
+export * from './HeaderlessScreen';
 export * from './ListScreen';
 export * from './PagedListScreen';
 export * from './QueryView';

@@ -9,7 +9,8 @@ export function useContentStyle(): ViewStyle {
   return {
     flexGrow: 1,
     gap: space.md,
-    padding: space.lg,
+    paddingTop: space.lg,
+    paddingHorizontal: space.lg,
     paddingBottom: insets.bottom + space.xxxl,
   };
 }

@@ -21,7 +21,7 @@ export function DetailsCard(): ReactNode {
   const values = { ...user, ...changes };
 
   const save = useAction(async () => {
-    const request = validateInput(changes);
+    const request = changes && validateInput(changes);
     if (!request) return;
     await session.updateUser(request);
     // Edits made during the request remain unsaved changes.
@@ -37,6 +37,7 @@ export function DetailsCard(): ReactNode {
       <NameField
         value={values.displayName ?? ''}
         onChange={(displayName) => setChanges({ ...changes, displayName })}
+        onSubmit={save.execute}
         error={fieldErrors.displayName}
       />
       <BirthDateField

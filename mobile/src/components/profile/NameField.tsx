@@ -6,10 +6,12 @@ import { Input } from '../ui';
 interface NameFieldProps {
   value: string;
   onChange: (name: string) => void;
+  /** Called for the keyboard's return key. */
+  onSubmit?: () => void;
   error?: string;
 }
 
-export function NameField({ value, onChange, error }: NameFieldProps): ReactNode {
+export function NameField({ value, onChange, onSubmit, error }: NameFieldProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Input
@@ -17,6 +19,7 @@ export function NameField({ value, onChange, error }: NameFieldProps): ReactNode
       hint={t('profile.details.nameHint')}
       value={value}
       onChangeText={onChange}
+      onSubmitEditing={() => onSubmit?.()}
       error={error}
       autoComplete="name"
       autoCapitalize="words"

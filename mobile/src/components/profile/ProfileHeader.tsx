@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme';
-import { IconCircle } from '../home/IconCircle';
-import { Text } from '../ui';
+import { IconCircle, Text } from '../ui';
 
 export function ProfileHeader({ user }: { user: User }): ReactNode {
   return (
@@ -12,7 +11,9 @@ export function ProfileHeader({ user }: { user: User }): ReactNode {
       <IconCircle icon="person-outline" size={56} />
       <View style={styles.text}>
         <Text variant="heading">{user.displayName}</Text>
-        <Text color="secondaryText">{user.email}</Text>
+        <Text variant="caption" color="secondaryText">
+          {user.email}
+        </Text>
       </View>
     </View>
   );

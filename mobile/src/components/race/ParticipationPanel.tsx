@@ -1,7 +1,6 @@
 import type { CreateRegistrationRequest, RaceSummary } from '@chipless/core';
 import type { ReactNode } from 'react';
 
-import { BibCard } from './BibCard';
 import { ParticipationNotice } from './ParticipationNotice';
 import { RegistrationForm } from './RegistrationForm';
 import { useClockValue } from '../../hooks/useClockValue';
@@ -13,16 +12,10 @@ interface ParticipationPanelProps {
 }
 
 export function ParticipationPanel({ race, onRegister }: ParticipationPanelProps): ReactNode {
-  const participation = useClockValue((nowMs) => getParticipation(race, nowMs));
-  const { registration } = race;
-  if (participation === 'unregistered') return <RegistrationForm onSubmit={onRegister} />;
-
-  return (
-    <>
-      {registration && participation !== 'withdrawn' && (
-        <BibCard race={race} registration={registration} isWaiting={participation === 'waiting'} />
-      )}
-      <ParticipationNotice race={race} />
-    </>
+  const canRegister = useClockValue((nowMs) => getParticipation(race, nowMs) === 'unregistered');
+  return canRegister ? (
+    <RegistrationForm onSubmit={onRegister} />
+  ) : (
+    <ParticipationNotice race={race} />
   );
 }

@@ -2,13 +2,12 @@ import type { RaceStatus } from '@chipless/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Tone } from '../../theme';
-import { Badge } from '../ui';
+import { Badge, type BadgeTone } from '../ui';
 
-const STATUS_TONES: Record<RaceStatus, Tone> = {
+const STATUS_TONES: Record<RaceStatus, BadgeTone> = {
   draft: 'warning',
   published: 'primary',
-  live: 'error',
+  live: 'live',
   closed: 'neutral',
 };
 

@@ -3,12 +3,12 @@ import {
   type CreateRegistrationRequest,
   sexSchema,
 } from '@chipless/core';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '../../hooks/useAction';
 import { useAccount } from '../../hooks/useSession';
-import { useValidation } from '../../hooks/useValidation';
+import { useForm } from '../form/useForm';
 import { BirthDateField } from '../profile/BirthDateField';
 import { Button, Card, ChoiceGroup, ErrorNotice, Notice, Text } from '../ui';
 
@@ -18,15 +18,12 @@ interface RegistrationFormProps {
 
 export function RegistrationForm({ onSubmit }: RegistrationFormProps): ReactNode {
   const { t } = useTranslation();
-  const { user } = useAccount();
-  const [birthDate, setBirthDate] = useState(user.birthDate);
-  const [sex, setSex] = useState(user.sex ?? undefined);
-  const { fieldErrors, validateInput } = useValidation(createRegistrationSchema);
-
-  const submission = useAction(async () => {
-    const request = validateInput({ birthDate, sex });
-    if (request) await onSubmit(request);
-  });
+  const { birthDate, sex } = useAccount().user;
+  const { values, fieldErrors, changeValues, submitValues } = useForm(
+    createRegistrationSchema,
+    () => ({ birthDate, sex }),
+  );
+  const submission = useAction(() => submitValues(onSubmit));
 
   return (
     <Card>
@@ -34,8 +31,8 @@ export function RegistrationForm({ onSubmit }: RegistrationFormProps): ReactNode
         {t('races.registration.title')}
       </Text>
       <BirthDateField
-        value={birthDate}
-        onChange={setBirthDate}
+        value={values.birthDate}
+        onChange={(value) => changeValues({ birthDate: value })}
         hint={t('races.registration.birthDateHint')}
         error={fieldErrors.birthDate}
       />
@@ -45,8 +42,8 @@ export function RegistrationForm({ onSubmit }: RegistrationFormProps): ReactNode
           value,
           label: t(`races.registration.sexes.${value}`),
         }))}
-        value={sex}
-        onChange={setSex}
+        value={values.sex ?? undefined}
+        onChange={(value) => changeValues({ sex: value })}
         error={fieldErrors.sex}
       />
       <Notice icon="eye-outline" message={t('races.registration.publicNotice')} />

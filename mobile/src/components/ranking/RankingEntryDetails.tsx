@@ -34,6 +34,7 @@ export function RankingEntryDetails({
           style={styles.metric}
         />
       </View>
+      {actions}
       {entry.splits.length > 0 ? (
         <SplitTable splits={entry.splits} finishOrder={finishOrder} />
       ) : (
@@ -41,7 +42,6 @@ export function RankingEntryDetails({
           {t('ranking.noSplits')}
         </Text>
       )}
-      {actions}
     </Card>
   );
 }

@@ -16,7 +16,7 @@ interface RankingListProps {
   ownBib?: number;
   /** Shown below the race's name and status. */
   header?: ReactNode;
-  /** Shown below the splits of the expanded row. */
+  /** Shown in the expanded row. */
   renderEntryActions?: (entry: RankingEntry) => ReactNode;
 }
 
@@ -38,7 +38,7 @@ export function RankingList({
       <View
         style={[
           styles.entry,
-          { borderColor: colors.controlBorder },
+          { borderColor: colors.border },
           isOwn && { backgroundColor: colors.primaryTint },
         ]}
       >
@@ -85,5 +85,5 @@ export function RankingList({
 
 const styles = StyleSheet.create({
   list: { gap: 0, paddingHorizontal: 0 },
-  entry: { borderTopWidth: StyleSheet.hairlineWidth },
+  entry: { borderTopWidth: 1 },
 });

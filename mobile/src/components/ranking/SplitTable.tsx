@@ -45,6 +45,6 @@ export function SplitTable({ splits, finishOrder }: SplitTableProps): ReactNode 
 const styles = StyleSheet.create({
   table: { gap: space.sm },
   row: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
-  name: { flex: 3 },
-  value: { flex: 2 },
+  name: { flex: 4 },
+  value: { flex: 3 },
 });

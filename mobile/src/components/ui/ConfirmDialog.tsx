@@ -30,8 +30,14 @@ export function ConfirmDialog({
     await onConfirm();
     onClose();
   });
+
+  // A confirmed operation cannot be cancelled, and closing the dialog would hide its failure.
+  function cancelDialog(): void {
+    if (!confirmation.isPending) onClose();
+  }
+
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={title} onClose={cancelDialog}>
       <Text color="secondaryText">{message}</Text>
       <ErrorNotice error={confirmation.error} />
       <Button
@@ -40,7 +46,12 @@ export function ConfirmDialog({
         isBusy={confirmation.isPending}
         onPress={confirmation.execute}
       />
-      <Button label={t('common.cancel')} variant="text" onPress={onClose} />
+      <Button
+        label={t('common.cancel')}
+        variant="text"
+        isDisabled={confirmation.isPending}
+        onPress={cancelDialog}
+      />
     </Dialog>
   );
 }

@@ -10,6 +10,7 @@ export * from './ErrorNotice';
 export * from './Field';
 export * from './Icon';
 export * from './IconButton';
+export * from './IconCircle';
 export * from './Input';
 export * from './Logo';
 export * from './Metric';

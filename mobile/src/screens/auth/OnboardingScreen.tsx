@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { ConsentStep } from '../../components/auth/ConsentStep';
 import { type Identity, IdentityStep } from '../../components/auth/IdentityStep';
-import { ScrollScreen } from '../../components/layout';
+import { HeaderlessScreen } from '../../components/layout';
 import { useServices } from '../../hooks/useServices';
 
 /** Records the user's consent only. The OS permission is requested by Start. */
@@ -12,7 +12,7 @@ export function OnboardingScreen(): ReactNode {
   const [identity, setIdentity] = useState<Identity>({ displayName: '', roles: ['runner'] });
 
   return (
-    <ScrollScreen key={step}>
+    <HeaderlessScreen key={step}>
       {step === 'identity' ? (
         <IdentityStep
           identity={identity}
@@ -25,6 +25,6 @@ export function OnboardingScreen(): ReactNode {
           onBack={() => setStep('identity')}
         />
       )}
-    </ScrollScreen>
+    </HeaderlessScreen>
   );
 }

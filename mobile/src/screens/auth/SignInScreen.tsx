@@ -1,12 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { CodeForm } from '../../components/auth/CodeForm';
 import { CredentialsForm } from '../../components/auth/CredentialsForm';
 import { OpenRunBanner } from '../../components/home/OpenRunBanner';
-import { ScrollScreen } from '../../components/layout';
+import { HeaderlessScreen } from '../../components/layout';
 import { Logo, Notice, Text } from '../../components/ui';
 import { useSessionState } from '../../hooks/useSession';
 import { space } from '../../theme';
@@ -18,34 +17,31 @@ export function SignInScreen(): ReactNode {
   const [codeRecipient, setCodeRecipient] = useState<string | null>(null);
 
   return (
-    <SafeAreaView edges={['top']} style={styles.screen}>
-      <ScrollScreen>
-        {status === 'expired' && (
-          <>
-            <OpenRunBanner />
-            <Notice title={t('auth.expired.title')} message={t('auth.expired.message')} />
-          </>
-        )}
-        <View style={styles.content}>
-          <View style={styles.brand}>
-            <Logo />
-            <Text color="secondaryText" align="center">
-              {t('auth.tagline')}
-            </Text>
-          </View>
-          {codeRecipient === null ? (
-            <CredentialsForm email={email} onEmailChange={setEmail} onCodeSent={setCodeRecipient} />
-          ) : (
-            <CodeForm email={codeRecipient} onBack={() => setCodeRecipient(null)} />
-          )}
+    <HeaderlessScreen>
+      {status === 'expired' && (
+        <>
+          <OpenRunBanner />
+          <Notice title={t('auth.expired.title')} message={t('auth.expired.message')} />
+        </>
+      )}
+      <View style={styles.content}>
+        <View style={styles.brand}>
+          <Logo />
+          <Text color="secondaryText" align="center">
+            {t('auth.tagline')}
+          </Text>
         </View>
-      </ScrollScreen>
-    </SafeAreaView>
+        {codeRecipient === null ? (
+          <CredentialsForm email={email} onEmailChange={setEmail} onCodeSent={setCodeRecipient} />
+        ) : (
+          <CodeForm email={codeRecipient} onBack={() => setCodeRecipient(null)} />
+        )}
+      </View>
+    </HeaderlessScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center', gap: space.xxl },
   brand: { alignItems: 'center', gap: space.sm },
 });

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { MainActionCard } from '../../components/home/MainActionCard';
 import { OpenRunBanner } from '../../components/home/OpenRunBanner';
@@ -10,7 +9,7 @@ import { OrganizedRacesRow } from '../../components/home/OrganizedRacesRow';
 import { Shortcuts } from '../../components/home/Shortcuts';
 import { SummarySections } from '../../components/home/SummarySections';
 import { UploadBanners } from '../../components/home/UploadBanners';
-import { QueryView, ScrollScreen } from '../../components/layout';
+import { HeaderlessScreen, QueryView } from '../../components/layout';
 import { ActionRow, Card, Text } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useHomeSummary } from '../../hooks/useHomeSummary';
@@ -28,47 +27,42 @@ export function HomeScreen(): ReactNode {
   const refresh = useAction(query.reload);
 
   return (
-    <SafeAreaView edges={['top']} style={styles.screen}>
-      <ScrollScreen
-        refreshControl={
-          <RefreshControl refreshing={refresh.isPending} onRefresh={refresh.execute} />
-        }
-      >
-        <OpenRunBanner />
-        <UploadBanners />
-        <View accessible role="heading">
-          <Text color="secondaryText">{t('home.greeting')}</Text>
-          <Text variant="title" numberOfLines={2}>
-            {user.displayName}
-          </Text>
-        </View>
-        {!isRunOpen && <MainActionCard upcomingRaces={query.data?.upcomingRaces ?? []} />}
-        <Shortcuts />
-        <Card style={styles.links}>
-          {user.roles.includes('organizer') && <OrganizedRacesRow />}
-          <ActionRow
-            icon="watch-outline"
-            label={t('home.importWorkout')}
-            description={t('home.importWorkoutDescription')}
-            onPress={() => navigation.navigate('ImportWorkout')}
-          />
-        </Card>
-        <View style={styles.query}>
-          <QueryView query={query}>
-            {(summary) => (
-              <View style={styles.sections}>
-                <SummarySections summary={summary} />
-              </View>
-            )}
-          </QueryView>
-        </View>
-      </ScrollScreen>
-    </SafeAreaView>
+    <HeaderlessScreen
+      refreshControl={<RefreshControl refreshing={refresh.isPending} onRefresh={refresh.execute} />}
+    >
+      <OpenRunBanner />
+      <UploadBanners />
+      <View accessible role="heading">
+        <Text color="secondaryText">{t('home.greeting')}</Text>
+        <Text variant="title" numberOfLines={2}>
+          {user.displayName}
+        </Text>
+      </View>
+      {!isRunOpen && <MainActionCard upcomingRaces={query.data?.upcomingRaces ?? []} />}
+      <Shortcuts />
+      <Card style={styles.links}>
+        {user.roles.includes('organizer') && <OrganizedRacesRow />}
+        <ActionRow
+          icon="watch-outline"
+          label={t('home.importWorkout')}
+          description={t('home.importWorkoutDescription')}
+          onPress={() => navigation.navigate('ImportWorkout')}
+        />
+      </Card>
+      <View style={styles.query}>
+        <QueryView query={query}>
+          {(summary) => (
+            <View style={styles.sections}>
+              <SummarySections summary={summary} />
+            </View>
+          )}
+        </QueryView>
+      </View>
+    </HeaderlessScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
   links: { paddingVertical: space.sm, gap: space.sm },
   // QueryView expects the full width of the screen.
   query: { flexGrow: 1, marginHorizontal: -space.lg },

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { OpenRunBanner } from '../../components/home/OpenRunBanner';
 import { QueryView, ScrollScreen } from '../../components/layout';
 import { RouteMap } from '../../components/map/RouteMap';
+import { BibFooter } from '../../components/race/BibFooter';
 import { ParticipationPanel } from '../../components/race/ParticipationPanel';
 import { RaceFacts } from '../../components/race/RaceFacts';
 import { RaceStatusBadge } from '../../components/race/RaceStatusBadge';
@@ -39,19 +40,22 @@ export function RaceDetailScreen({ route }: ScreenProps<'RaceDetail'>): ReactNod
   return (
     <QueryView query={query}>
       {(race) => (
-        <ScrollScreen>
-          <OpenRunBanner />
-          <View style={styles.heading}>
-            <Text variant="title" role="heading" style={styles.name}>
-              {race.name}
-            </Text>
-            <RaceStatusBadge status={race.status} />
-          </View>
-          <RouteMap course={getRaceCourse(race)} height={MAP_HEIGHT} />
-          <RaceFacts race={race} />
-          <ParticipationPanel race={race} onRegister={registerRunner} />
-          {race.publicSlug !== null && <RankingLinks race={race} slug={race.publicSlug} />}
-        </ScrollScreen>
+        <>
+          <ScrollScreen>
+            <OpenRunBanner />
+            <View style={styles.heading}>
+              <Text variant="title" role="heading" style={styles.name}>
+                {race.name}
+              </Text>
+              <RaceStatusBadge status={race.status} />
+            </View>
+            <RouteMap course={getRaceCourse(race)} height={MAP_HEIGHT} />
+            <RaceFacts race={race} />
+            <ParticipationPanel race={race} onRegister={registerRunner} />
+            {race.publicSlug !== null && <RankingLinks race={race} slug={race.publicSlug} />}
+          </ScrollScreen>
+          <BibFooter race={race} />
+        </>
       )}
     </QueryView>
   );

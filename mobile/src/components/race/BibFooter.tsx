@@ -1,31 +1,32 @@
-import type { RaceSummary, Registration } from '@chipless/core';
+import type { RaceSummary } from '@chipless/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useClockValue } from '../../hooks/useClockValue';
 import { useOpenRunStatus } from '../../hooks/useOpenRunStatus';
-import { canStartRace } from '../../services/races/participation';
+import { canStartRace, getParticipation } from '../../services/races/participation';
 import { radius, space, useColors } from '../../theme';
-import { Button, Card, Metric, Text } from '../ui';
+import { Button, Metric, Text } from '../ui';
 
-interface BibCardProps {
-  race: RaceSummary;
-  registration: Registration;
-  /** Start is shown, but disabled, until the start window opens. */
-  isWaiting: boolean;
-}
-
-export function BibCard({ race, registration, isWaiting }: BibCardProps): ReactNode {
+/** The user's bib and category beside Start. Renders nothing unless the user is in `race`. */
+export function BibFooter({ race }: { race: RaceSummary }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation();
   const canStart = useClockValue((nowMs) => canStartRace(race, nowMs));
+  const isWaiting = useClockValue((nowMs) => getParticipation(race, nowMs) === 'waiting');
   const isRunOpen = useOpenRunStatus() !== null;
+  const { registration } = race;
+  if (!registration || registration.status === 'withdrawn') return null;
 
   return (
-    <Card style={styles.card}>
+    <SafeAreaView
+      edges={['bottom']}
+      style={[styles.footer, { backgroundColor: colors.card, borderColor: colors.border }]}
+    >
       <Metric
         label={t('races.entry.bib')}
         value={String(registration.bib)}
@@ -33,7 +34,7 @@ export function BibCard({ race, registration, isWaiting }: BibCardProps): ReactN
         style={[styles.bib, { borderColor: colors.primary }]}
       />
       <View style={styles.details}>
-        <View accessible>
+        <View accessible style={styles.category}>
           <Text variant="overline" color="secondaryText">
             {t('races.entry.category')}
           </Text>
@@ -48,19 +49,26 @@ export function BibCard({ race, registration, isWaiting }: BibCardProps): ReactN
           />
         )}
       </View>
-    </Card>
+    </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: space.lg },
+  footer: {
+    flexDirection: 'row',
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+  },
   bib: {
-    minWidth: 96,
+    minWidth: 88,
     alignItems: 'center',
     justifyContent: 'center',
     padding: space.sm,
     borderRadius: radius.md,
     borderWidth: 2,
   },
-  details: { flex: 1, justifyContent: 'center', gap: space.md },
+  details: { flex: 1, justifyContent: 'center', gap: space.sm },
+  category: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon, type IconName } from './Icon';
 import { type ColorName, radius, useColors } from '../../theme';
-import { Icon, type IconName } from '../ui';
 
 interface IconCircleProps {
   icon: IconName;
