@@ -16,7 +16,7 @@ function getRunIcon({ raceId, source }: RunSummary): IconName {
 }
 
 function getVerdictStatus({ status }: RunSummary, t: TFunction): ActivityStatus | undefined {
-  if (status === 'submitted') return { label: t('summary.result.official'), tone: 'primary' };
+  if (status === 'submitted') return { label: t('dashboard.submitted'), tone: 'primary' };
   if (status === 'rejected') return { label: t('summary.result.rejected'), tone: 'error' };
   return undefined;
 }

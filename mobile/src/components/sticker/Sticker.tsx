@@ -27,6 +27,7 @@ interface OutlinedTextProps {
   x: number;
   y: number;
   fontSize: number;
+  letterSpacing?: number;
   color?: string;
 }
 
@@ -39,7 +40,7 @@ function OutlinedText({
   const props = { ...layout, fontFamily: fonts.bold, textAnchor: 'middle' } as const;
   return (
     <>
-      <SvgText {...props} stroke={OUTLINE_COLOR} strokeWidth={6} strokeLinejoin="round">
+      <SvgText {...props} stroke={OUTLINE_COLOR} strokeWidth={5} strokeLinejoin="round">
         {text}
       </SvgText>
       <SvgText {...props} fill={color}>
@@ -85,7 +86,7 @@ export function Sticker({ run, ref }: { run: Run; ref: Ref<View> }): ReactNode {
         {columns.map(({ x, value, caption }) => (
           <G key={caption}>
             <OutlinedText text={value} x={x} y={58} fontSize={48} />
-            <OutlinedText text={caption} x={x} y={90} fontSize={22} />
+            <OutlinedText text={caption} x={x} y={90} fontSize={22} letterSpacing={2} />
           </G>
         ))}
         <OutlinedText

@@ -1,4 +1,4 @@
-import { formatDuration, formatPace, type RaceResult } from '@chipless/core';
+import { formatDuration, formatPace, type RaceResult, type Registration } from '@chipless/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +9,14 @@ import { RejectionList } from './RejectionList';
 import type { LoadedRun } from '../../services/runs/runQueries';
 import { ActionRow, Badge, Card, Metric, Text } from '../ui';
 
-function VerdictBadge({ run, isProvisional }: LoadedRun): ReactNode {
+interface RaceResultCardProps extends LoadedRun {
+  registration?: Registration | null;
+}
+
+function VerdictBadge({ run, isProvisional, registration }: RaceResultCardProps): ReactNode {
   const { t } = useTranslation();
+  if (registration?.status === 'dq')
+    return <Badge label={t('summary.result.disqualified')} tone="error" />;
   if (isProvisional) return <Badge label={t('summary.result.provisional')} tone="warning" />;
   if (run.result) return <Badge label={t('summary.result.official')} tone="primary" />;
   return <Badge label={t('summary.result.rejected')} tone="error" />;
@@ -32,7 +38,11 @@ function ResultMetrics({ result }: { result: RaceResult }): ReactNode {
 }
 
 /** The result of a race run, or the reasons for its rejection. Renders nothing for a free run. */
-export function RaceResultCard({ run, isProvisional }: LoadedRun): ReactNode {
+export function RaceResultCard({
+  run,
+  isProvisional,
+  registration,
+}: RaceResultCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { result, raceSlug, rejectionReasons } = run;
@@ -43,8 +53,9 @@ export function RaceResultCard({ run, isProvisional }: LoadedRun): ReactNode {
         <Text variant="subheading" role="heading">
           {t('summary.result.title')}
         </Text>
-        <VerdictBadge run={run} isProvisional={isProvisional} />
+        <VerdictBadge run={run} isProvisional={isProvisional} registration={registration} />
       </View>
+      {registration?.status === 'dq' && <Text color="errorText">{registration.dqReason}</Text>}
       {result ? <ResultMetrics result={result} /> : <RejectionList run={run} />}
       {isProvisional && (
         <Text variant="caption" color="secondaryText">
@@ -56,7 +67,9 @@ export function RaceResultCard({ run, isProvisional }: LoadedRun): ReactNode {
           icon="podium-outline"
           color="primaryText"
           label={t('summary.result.viewRanking')}
-          onPress={() => navigation.navigate('Ranking', { slug: raceSlug })}
+          onPress={() =>
+            navigation.navigate('Ranking', { slug: raceSlug, ownBib: registration?.bib })
+          }
         />
       )}
     </Card>

@@ -1,4 +1,10 @@
-import { formatDateTime, formatDuration, formatKilometres, formatPace } from '@chipless/core';
+import {
+  formatDateTime,
+  formatDuration,
+  formatKilometres,
+  formatPace,
+  type Race,
+} from '@chipless/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,13 +13,13 @@ import { MetricRow } from './MetricRow';
 import { RaceResultCard } from './RaceResultCard';
 import { RunMap } from './RunMap';
 import { UploadNotice } from './UploadNotice';
+import { useRace } from '../../hooks/useRace';
 import { getRunTitle } from '../../i18n/getRunTitle';
 import type { LoadedRun } from '../../services/runs/runQueries';
 import { space } from '../../theme';
 import { Badge, Card, Metric, Text } from '../ui';
 
-/** The part of a run's summary above its splits. */
-export function RunOverview({ run, isProvisional }: LoadedRun): ReactNode {
+function Overview({ run, isProvisional, race }: LoadedRun & { race?: Race }): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.overview}>
@@ -27,7 +33,7 @@ export function RunOverview({ run, isProvisional }: LoadedRun): ReactNode {
         </View>
       </View>
       <UploadNotice runId={run.id} />
-      <RunMap run={run} />
+      <RunMap route={run.route} race={race} />
       <Card>
         <MetricRow>
           <Metric
@@ -43,9 +49,22 @@ export function RunOverview({ run, isProvisional }: LoadedRun): ReactNode {
           />
         </MetricRow>
       </Card>
-      <RaceResultCard run={run} isProvisional={isProvisional} />
+      <RaceResultCard run={run} isProvisional={isProvisional} registration={race?.registration} />
     </View>
   );
+}
+
+/** The course and the registration appear once the race has loaded; the run does not wait for them. */
+function RaceRunOverview({ raceId, ...loadedRun }: LoadedRun & { raceId: string }): ReactNode {
+  const race = useRace(raceId).data;
+  return <Overview {...loadedRun} race={race} />;
+}
+
+/** The part of a run's summary above its splits. */
+export function RunOverview(loadedRun: LoadedRun): ReactNode {
+  const { raceId } = loadedRun.run;
+  if (raceId === null) return <Overview {...loadedRun} />;
+  return <RaceRunOverview {...loadedRun} raceId={raceId} />;
 }
 
 const styles = StyleSheet.create({

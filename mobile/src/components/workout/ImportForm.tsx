@@ -54,6 +54,12 @@ export function ImportForm({
           action={isRouteDenied ? allowAction : undefined}
         />
       )}
+      {/* iOS reports denied route access as a workout without a route. */}
+      {!hasRoute && !isRouteDenied && canImport && (
+        <Text variant="caption" color="secondaryText">
+          {t('workouts.dialog.routeAccessHint')}
+        </Text>
+      )}
       {hasRoute && eligibleRaces.length === 0 && (
         <Text color="secondaryText">{t('workouts.dialog.noEligibleRace')}</Text>
       )}

@@ -19,6 +19,8 @@ export function RunSummaryScreen({ route }: ScreenProps<'RunSummary'>): ReactNod
     <QueryView query={query}>
       {({ run, isProvisional }) => (
         <ListScreen
+          // A submission remounts the list, which brings the verdict at its top into view.
+          key={run.raceId}
           data={run.splits}
           keyExtractor={({ order }) => String(order)}
           renderItem={({ item }) => <SplitRow run={run} split={item} />}

@@ -1,6 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { QueryView, ScrollScreen } from '../../components/layout';
 import { Sticker } from '../../components/sticker/Sticker';
@@ -11,6 +11,7 @@ import { useRun } from '../../hooks/useRun';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
 import type { SaveOutcome } from '../../services/device/sticker';
+import { space } from '../../theme';
 
 const BACKDROPS: Backdrop[] = ['dark', 'light'];
 
@@ -48,6 +49,23 @@ export function StickerScreen({ route }: ScreenProps<'Sticker'>): ReactNode {
             value={backdrop}
             onChange={setBackdrop}
           />
+          <View style={styles.buttons}>
+            <Button
+              label={t('sticker.share')}
+              icon="share-outline"
+              isBusy={share.isPending}
+              onPress={share.execute}
+              style={styles.button}
+            />
+            <Button
+              label={t('sticker.save')}
+              icon="download-outline"
+              variant="outline"
+              isBusy={save.isPending}
+              onPress={save.execute}
+              style={styles.button}
+            />
+          </View>
           <ErrorNotice error={share.error ?? save.error ?? appSettings.error} />
           {saveOutcome === 'saved' && <Notice tone="primary" message={t('sticker.saved')} />}
           {saveOutcome === 'permissionDenied' && (
@@ -57,21 +75,13 @@ export function StickerScreen({ route }: ScreenProps<'Sticker'>): ReactNode {
               action={{ label: t('common.openSettings'), onPress: appSettings.execute }}
             />
           )}
-          <Button
-            label={t('sticker.share')}
-            icon="share-outline"
-            isBusy={share.isPending}
-            onPress={share.execute}
-          />
-          <Button
-            label={t('sticker.save')}
-            icon="download-outline"
-            variant="outline"
-            isBusy={save.isPending}
-            onPress={save.execute}
-          />
         </ScrollScreen>
       )}
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
+});

@@ -12,15 +12,19 @@ export interface LoadedRun {
 
 /** Writes no cache, so that the upload queue holds the phone's only copy of a route. */
 export function createRunQuery(runId: string, uploadQueue: UploadQueue): Query<LoadedRun> {
+  async function readUploadReply(): Promise<LoadedRun | undefined> {
+    const run = await uploadQueue.readUploadedRun(runId);
+    return run ? { run, isProvisional: false } : undefined;
+  }
+
   return {
-    async readCache() {
-      const run = await uploadQueue.readUploadedRun(runId);
-      return run ? { run, isProvisional: false } : undefined;
-    },
-    async loadData({ api }) {
+    readCache: readUploadReply,
+    async loadData({ api }, previous) {
       const queuedRun = await uploadQueue.readQueuedRun(runId);
       if (queuedRun) return { run: queuedRun, isProvisional: true };
-      return { run: await api.getRun(runId), isProvisional: false };
+      // An upload that has just ended already brought the server's figures.
+      const uploadReply = previous?.isProvisional ? await readUploadReply() : undefined;
+      return uploadReply ?? { run: await api.getRun(runId), isProvisional: false };
     },
   };
 }
