@@ -8,6 +8,7 @@ import pLimit from 'p-limit';
 /** A file of up to this many characters takes about 15 ms, far less than starting a process. */
 const MAX_IN_PROCESS_LENGTH = 100_000;
 
+const CHILD_PROCESS_ARGUMENTS = ['--require', 'tsx/cjs', 'gpxProcess.cjs'];
 const CHILD_PROCESS_TIMEOUT_MS = 30_000;
 
 /** One child process at a time bounds the memory and the CPU that imports take. */
@@ -15,7 +16,7 @@ const runExclusively = pLimit(1);
 
 /** A process does not block the event loop, and returns all of its memory when it exits. */
 async function readInChildProcess(gpx: string): Promise<GpxResult> {
-  const execution = promisify(execFile)(process.execPath, ['--import', 'tsx', 'gpxProcess.ts'], {
+  const execution = promisify(execFile)(process.execPath, CHILD_PROCESS_ARGUMENTS, {
     cwd: import.meta.dirname,
     timeout: CHILD_PROCESS_TIMEOUT_MS,
   });

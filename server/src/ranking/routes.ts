@@ -3,7 +3,7 @@ import { dirname, join } from 'node:path';
 
 import express, { Router } from 'express';
 
-import { renderLivePage, renderNotFoundPage } from './livePage';
+import { renderNotFoundPage } from './livePage';
 import { sendPreparedReply } from './preparedReply';
 import { createRankingCache } from './rankingCache';
 import type { AppContext } from '../context';
