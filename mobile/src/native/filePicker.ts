@@ -12,6 +12,11 @@ export const filePicker: FilePicker = {
 
     // An Android document provider may omit `asset.size`. The copy always has a size.
     const file = new File(asset.uri);
-    return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+    return {
+      name: asset.name,
+      sizeBytes: file.size,
+      // The copy may hold the user's own track, so it does not stay in the cache.
+      readBytes: () => file.bytes().finally(() => file.delete()),
+    };
   },
 };

@@ -34,6 +34,7 @@ function MapboxTiles({ center, zoomLevel }: TileMapProps): ReactNode {
           animationDuration={0}
         />
       </MapView>
+      {/* Keeps the background blank while the style loads, and when it fails to. */}
       {!isStyleLoaded && (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.neutralTint }]} />
       )}

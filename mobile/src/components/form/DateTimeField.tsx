@@ -38,6 +38,7 @@ export function DateTimeField({ value, onChange, ...field }: DateTimeFieldProps)
           text={formatTime(value)}
           hasError={Boolean(error)}
           onPress={() => setPickerMode('time')}
+          style={styles.time}
         />
       </View>
       {pickerMode && (
@@ -59,4 +60,5 @@ export function DateTimeField({ value, onChange, ...field }: DateTimeFieldProps)
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
   date: { flex: 1 },
+  time: { minWidth: '34%' },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Circle, G, Text } from 'react-native-svg';
+import { Circle, Text } from 'react-native-svg';
 
 import { getSeparation, type Marker } from '../../services/map/markers';
 import { type ColorName, fonts, useColors } from '../../theme';
@@ -16,8 +16,39 @@ const LOOP_FINISH_RADIUS = 12;
 
 const SELECTION_RADIUS = 20;
 const RING_WIDTH = 2;
-const FONT_SIZE = 11;
-const BASELINE_OFFSET = 4;
+const DIGIT_HEIGHT_EM = 0.7;
+
+function MarkerShape({ marker, start }: { marker: Marker; start?: Marker }): ReactNode {
+  const colors = useColors();
+  const { order, kind, x, y } = marker;
+  const { radius, fill } = MARKER_STYLES[kind];
+  const isLoopFinish = kind === 'finish' && start && getSeparation(start, marker) < radius;
+  const fontSize = order < 100 ? 11 : 9;
+  return (
+    <>
+      <Circle
+        cx={x}
+        cy={y}
+        r={isLoopFinish ? LOOP_FINISH_RADIUS : radius}
+        fill={colors[fill]}
+        stroke={colors.markerRing}
+        strokeWidth={RING_WIDTH}
+      />
+      {kind === 'numbered' && (
+        <Text
+          x={x}
+          y={y + (DIGIT_HEIGHT_EM * fontSize) / 2}
+          fill={colors.card}
+          fontFamily={fonts.bold}
+          fontSize={fontSize}
+          textAnchor="middle"
+        >
+          {order}
+        </Text>
+      )}
+    </>
+  );
+}
 
 interface MarkerLayerProps {
   markers: Marker[];
@@ -27,37 +58,21 @@ interface MarkerLayerProps {
 export function MarkerLayer({ markers, selectedOrder }: MarkerLayerProps): ReactNode {
   const colors = useColors();
   const start = markers.find(({ kind }) => kind === 'start');
-
-  return markers.map((marker) => {
-    const { order, kind, x, y } = marker;
-    const { radius, fill } = MARKER_STYLES[kind];
-    const isLoopFinish = kind === 'finish' && start && getSeparation(start, marker) < radius;
-    return (
-      <G key={order}>
-        {order === selectedOrder && (
-          <Circle cx={x} cy={y} r={SELECTION_RADIUS} fill={colors[fill]} fillOpacity={0.3} />
-        )}
+  const selected = markers.find(({ order }) => order === selectedOrder);
+  return (
+    <>
+      {selected && (
         <Circle
-          cx={x}
-          cy={y}
-          r={isLoopFinish ? LOOP_FINISH_RADIUS : radius}
-          fill={colors[fill]}
-          stroke={colors.markerRing}
-          strokeWidth={RING_WIDTH}
+          cx={selected.x}
+          cy={selected.y}
+          r={SELECTION_RADIUS}
+          fill={colors[MARKER_STYLES[selected.kind].fill]}
+          fillOpacity={0.3}
         />
-        {kind === 'numbered' && (
-          <Text
-            x={x}
-            y={y + BASELINE_OFFSET}
-            fill={colors.card}
-            fontFamily={fonts.bold}
-            fontSize={FONT_SIZE}
-            textAnchor="middle"
-          >
-            {order}
-          </Text>
-        )}
-      </G>
-    );
-  });
+      )}
+      {markers.map((marker) => (
+        <MarkerShape key={marker.order} marker={marker} start={start} />
+      ))}
+    </>
+  );
 }

@@ -3,7 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import type { Camera } from '../../services/map/camera';
-import { createSvgPath } from '../../services/map/createSvgPath';
+import { createSvgPath, simplifyLines } from '../../services/map/lines';
 
 export const DEFAULT_LINE_WIDTH = 4;
 const OUTLINE_WIDTH_RATIO = 1.75;
@@ -25,10 +25,11 @@ export function RouteLine({
   lineWidth = DEFAULT_LINE_WIDTH,
   maxPointCount = MAX_ROUTE_POINT_COUNT,
 }: RouteLineProps): ReactNode {
-  const path = useMemo(
-    () => createSvgPath(lines, camera, maxPointCount),
-    [lines, camera, maxPointCount],
+  const simplifiedLines = useMemo(
+    () => simplifyLines(lines, maxPointCount),
+    [lines, maxPointCount],
   );
+  const path = useMemo(() => createSvgPath(simplifiedLines, camera), [simplifiedLines, camera]);
   if (path === '') return null;
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">

@@ -9,6 +9,9 @@ import { useFittedCamera } from './useFittedCamera';
 import { layOutMarkers } from '../../services/map/markers';
 import { useColors } from '../../theme';
 
+/** Keeps markers clear of the edges and of the tile attribution. */
+const PADDING = 32;
+
 const NO_LINES: LinePosition[][] = [];
 
 interface RouteMapProps {
@@ -39,7 +42,7 @@ function FittedRouteMap({
   const courseLine = course?.line;
   const courseLines = useMemo(() => (courseLine ? [courseLine] : NO_LINES), [courseLine]);
   const allLines = useMemo(() => [...courseLines, ...route], [courseLines, route]);
-  const { camera, onLayout } = useFittedCamera(allLines, height);
+  const { camera, onLayout } = useFittedCamera(allLines, height, PADDING);
   const markerPositions = course?.checkpoints ?? getRouteEnds(route, isRouteOpen);
 
   return (

@@ -13,9 +13,13 @@ import { CheckpointList } from './CheckpointList';
 import { CheckpointMap } from './CheckpointMap';
 import { useFittedCamera } from '../map/useFittedCamera';
 import { useZoom } from '../map/useZoom';
-import { IconButton, Text } from '../ui';
+import { ZoomButtons } from '../map/ZoomButtons';
+import { Text } from '../ui';
 
-const MAP_HEIGHT = 280;
+const MAP_HEIGHT = 320;
+
+/** Keeps the course clear of the zoom buttons. */
+const MAP_PADDING = 52;
 
 interface CheckpointEditorProps {
   course: MeasuredCourse;
@@ -28,41 +32,29 @@ export function CheckpointEditor({ course, onChange }: CheckpointEditorProps): R
   const [selectedOrder, setSelectedOrder] = useState(0);
   const selectedCheckpoint = checkpoints[selectedOrder];
   const lines = useMemo(() => [line], [line]);
-  const overview = useFittedCamera(lines, MAP_HEIGHT);
+  const overview = useFittedCamera(lines, MAP_HEIGHT, MAP_PADDING);
   const zoom = useZoom(overview.camera, selectedCheckpoint ?? overview.camera.center);
 
   return (
     <>
-      <View style={styles.header}>
-        <View style={styles.summary}>
-          <Text variant="subheading">
-            {t('common.kmValue', { value: formatKilometres(getRaceDistanceM(checkpoints)) })}
-          </Text>
-          <Text color="secondaryText">
-            {t('organizer.preview.checkpointCount', { count: checkpoints.length - 1 })}
-          </Text>
-        </View>
-        <IconButton
-          icon="remove-circle-outline"
-          label={t('map.zoomOut')}
-          isDisabled={!zoom.canZoomOut}
-          onPress={zoom.zoomOut}
-        />
-        <IconButton
-          icon="add-circle-outline"
-          label={t('map.zoomIn')}
-          isDisabled={!zoom.canZoomIn}
-          onPress={zoom.zoomIn}
-        />
+      <View style={styles.summary}>
+        <Text variant="subheading">
+          {t('common.kmValue', { value: formatKilometres(getRaceDistanceM(checkpoints)) })}
+        </Text>
+        <Text color="secondaryText" aria-live="polite">
+          {t('organizer.preview.checkpointCount', { count: checkpoints.length - 1 })}
+        </Text>
       </View>
-      <CheckpointMap
-        course={course}
-        camera={zoom.camera}
-        selectedOrder={selectedOrder}
-        onSelect={setSelectedOrder}
-        onChange={onChange}
-        onLayout={overview.onLayout}
-      />
+      <View onLayout={overview.onLayout}>
+        <CheckpointMap
+          course={course}
+          camera={zoom.camera}
+          selectedOrder={selectedOrder}
+          onSelect={setSelectedOrder}
+          onChange={onChange}
+        />
+        <ZoomButtons zoom={zoom} />
+      </View>
       <Text variant="caption" color="secondaryText">
         {t('organizer.preview.hint')}
       </Text>
@@ -79,6 +71,10 @@ export function CheckpointEditor({ course, onChange }: CheckpointEditorProps): R
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center' },
-  summary: { flex: 1 },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
 });

@@ -6,7 +6,7 @@ import {
 } from '@chipless/core';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 
 import { DragHandle } from './DragHandle';
 import { type Camera, unprojectPoint, type ViewPoint } from '../../services/map/camera';
@@ -16,7 +16,7 @@ import { MapCanvas } from '../map/MapCanvas';
 import { MarkerLayer } from '../map/MarkerLayer';
 import { RouteLine } from '../map/RouteLine';
 
-interface CheckpointMapProps extends Pick<ViewProps, 'onLayout'> {
+interface CheckpointMapProps {
   course: MeasuredCourse;
   camera: Camera;
   selectedOrder: number;
@@ -31,7 +31,6 @@ export function CheckpointMap({
   selectedOrder,
   onSelect,
   onChange,
-  onLayout,
 }: CheckpointMapProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
@@ -56,7 +55,7 @@ export function CheckpointMap({
 
   return (
     <View>
-      <MapCanvas label={t('map.course')} camera={camera} onLayout={onLayout}>
+      <MapCanvas label={t('map.course')} camera={camera}>
         <RouteLine
           lines={lines}
           camera={camera}

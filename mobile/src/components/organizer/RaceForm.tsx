@@ -1,5 +1,5 @@
 import type { Race } from '@chipless/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ZodType } from 'zod';
 
@@ -31,7 +31,11 @@ export function RaceForm<Request>({
   const form = useForm(schema, () =>
     draft ? getDraftValues(draft) : createDefaultValues(Date.now(), device.getTimeZone()),
   );
-  const submission = useAction(() => form.submitValues(onSubmit));
+  const [submittedValues, setSubmittedValues] = useState(form.values);
+  const submission = useAction(() => {
+    setSubmittedValues(form.values);
+    return form.submitValues(onSubmit);
+  });
 
   return (
     <ScrollScreen>
@@ -42,7 +46,7 @@ export function RaceForm<Request>({
         onChange={form.changeValues}
       />
       {form.hasErrors && <Notice tone="error" message={t('organizer.form.invalid')} />}
-      <ErrorNotice error={submission.error} />
+      {form.values === submittedValues && <ErrorNotice error={submission.error} />}
       <Button
         label={draft ? t('organizer.form.save') : t('organizer.form.submit')}
         isBusy={submission.isPending}

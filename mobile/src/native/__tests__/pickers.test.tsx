@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Paths } from 'expo-file-system';
 import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -20,6 +21,15 @@ describe('filePicker', () => {
 
     expect(file).toMatchObject({ name: 'course.gpx', sizeBytes: 3 });
     expect(await file?.readBytes()).toEqual(Uint8Array.of(0x3c, 0xe9, 0x3e));
+  });
+
+  test('leaves no copy in the cache after reading', async () => {
+    setNextDocument('course.gpx', Uint8Array.of(0x3c));
+    const file = await filePicker.pickFile();
+
+    await file?.readBytes();
+
+    expect(Paths.cache.list()).toEqual([]);
   });
 
   test('returns null when the user cancels', async () => {

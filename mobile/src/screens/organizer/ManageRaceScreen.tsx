@@ -33,7 +33,7 @@ export function ManageRaceScreen({ route, navigation }: ScreenProps<'ManageRace'
               onPress={() => navigation.navigate('Registrations', { raceId })}
             />
             <ActionRow
-              icon="podium-outline"
+              icon="stopwatch-outline"
               label={t('organizer.manage.results')}
               description={t('organizer.manage.resultsHint')}
               onPress={() => navigation.navigate('Results', { raceId })}

@@ -58,6 +58,14 @@ export function unprojectPoint(camera: Camera, { x, y }: ViewPoint): LatLng {
   };
 }
 
+export function isInView(
+  { width, height }: ViewSize,
+  { x, y }: ViewPoint,
+  margin: number = 0,
+): boolean {
+  return Math.min(x, y, width - x, height - y) >= margin;
+}
+
 function getRange(values: number[]): { middle: number; span: number } {
   const min = values.reduce((first, second) => Math.min(first, second));
   const max = values.reduce((first, second) => Math.max(first, second));

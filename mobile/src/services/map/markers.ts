@@ -1,6 +1,6 @@
 import type { LatLng } from '@chipless/core';
 
-import { type Camera, projectPosition, type ViewPoint } from './camera';
+import { type Camera, isInView, projectPosition, type ViewPoint } from './camera';
 
 export interface Marker extends ViewPoint {
   order: number;
@@ -43,7 +43,7 @@ export function layOutMarkers(
       order,
       kind: getKind(order, positions.length - 1),
     }))
-    .filter(({ x, y }) => x >= 0 && x <= camera.width && y >= 0 && y <= camera.height);
+    .filter((marker) => isInView(camera, marker));
   const numberedMarkers = markersInView
     .filter(({ kind }) => kind === 'numbered')
     .sort((first, second) => countRoundDivisors(second) - countRoundDivisors(first));

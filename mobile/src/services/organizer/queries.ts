@@ -6,7 +6,7 @@ export const organizedRacesQuery = createPagedQuery('organizedRaces', (api, curs
   api.listOrganizedRaces(cursor),
 );
 
-/** Not cached, so that no athlete's name stays on the phone after their account is deleted. */
+/** Not cached, because a stored copy would keep the name of an athlete whose account is deleted. */
 export function createRegistrationsQuery(raceId: string): Query<Registration[]> {
   return { loadData: ({ api }) => api.listRegistrations(raceId) };
 }

@@ -100,6 +100,16 @@ describe('dragging', () => {
 });
 
 describe('the checkpoint list', () => {
+  test('brings a distant checkpoint onto the zoomed map, where it can be dragged', async () => {
+    const phone = await openPreview();
+    await phone.press('Zoom in');
+
+    await phone.press('Finish');
+    await dragCheckpoint(phone, 5, { translationY: 0.095 * 4 * POINTS_PER_KM });
+
+    expect(screen.getByText('Finish at 4.90 km')).toBeVisible();
+  });
+
   test('moves one of the checkpoints that laps put on one spot', async () => {
     const phone = await openPreview(createLapLine(1000, 5));
 

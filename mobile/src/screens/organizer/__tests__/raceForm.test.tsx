@@ -3,7 +3,7 @@ import { createGpx, createStraightLine } from '@chipless/core/test/geometry';
 import { screen } from '@testing-library/react-native';
 
 import { fillRaceForm, getOrganizedRace, launchOrganizerPhone } from '../../../../test/organizer';
-import { pickDateOrTime } from '../../../../test/pickers';
+import { pickDateOrTime, pickFile } from '../../../../test/pickers';
 
 async function openFilledForm(timeZone?: string) {
   const phone = await launchOrganizerPhone({ timeZone });
@@ -126,6 +126,17 @@ describe('GPX file', () => {
 
     expect(screen.getByText(/^video.mp4 is larger than 10 MB/)).toBeVisible();
     expect(file.readBytes).not.toHaveBeenCalled();
+  });
+
+  test('clears the refusal of the file that it replaces', async () => {
+    const phone = await launchOrganizerPhone();
+    await fillRaceForm(phone, '<kml></kml>', 'course.kml');
+    await phone.press('Preview course');
+    expect(screen.getByText(/^No track found/)).toBeVisible();
+
+    await pickFile(phone, 'GPX file', 'course.gpx', accentedGpx);
+
+    expect(screen.queryByText(/^No track found/)).toBeNull();
   });
 
   test('stays chosen when the picker is cancelled', async () => {

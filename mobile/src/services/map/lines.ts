@@ -1,0 +1,24 @@
+import { type LinePosition, simplifyLine, toLatLng } from '@chipless/core';
+
+import { type Camera, projectPosition } from './camera';
+
+/** The lines share `maxPointCount` in proportion to their own point counts. */
+export function simplifyLines(lines: LinePosition[][], maxPointCount: number): LinePosition[][] {
+  const pointCount = lines.reduce((count, line) => count + line.length, 0);
+  return lines.map((line) =>
+    simplifyLine(line, Math.floor((maxPointCount * line.length) / pointCount)),
+  );
+}
+
+function formatPoint(position: LinePosition, camera: Camera): string {
+  const { x, y } = projectPosition(camera, toLatLng(position));
+  return `${x.toFixed(1)} ${y.toFixed(1)}`;
+}
+
+/** Returns one subpath for each line that has a length. */
+export function createSvgPath(lines: LinePosition[][], camera: Camera): string {
+  return lines
+    .filter((line) => line.length > 1)
+    .map((line) => `M${line.map((position) => formatPoint(position, camera)).join('L')}`)
+    .join('');
+}
