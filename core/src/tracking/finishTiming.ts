@@ -2,12 +2,7 @@ import type { Checkpoint } from '../course';
 import { getClosestApproach, getDistanceM, getDotProduct, getVector, type Vector } from '../geo';
 import { MS_PER_SECOND } from '../time';
 import { getAccuracyM } from './filter';
-import {
-  createEstimate,
-  finalizeOnExit,
-  type MeasuredStep,
-  type PassageEstimate,
-} from './passageTiming';
+import { createEstimate, type MeasuredStep, type PassageEstimate } from './passageTiming';
 import { getOuterRadiusM } from './timingPlan';
 
 /** Below this speed, movement towards the finish line may be position noise. */
@@ -38,9 +33,21 @@ function estimateCrossing(
     return { ...createEstimate(step, fraction, 0), isFinal: true };
   }
 
+  const distanceM = getDistanceM(to, finish);
+  const isHeadingForLine = remainingM > 0 && remainingM < remainingBeforeM;
+  if (!isHeadingForLine) {
+    // This may be a pass before a final U-turn, so it ranks below every estimate made on the approach.
+    return {
+      elapsedMs: to.elapsedMs,
+      coveredM,
+      gapM: getOuterRadiusM(finish) + distanceM,
+      isFinal: false,
+    };
+  }
+
   const speedMps = Math.max(step.sustainedSpeedMps, MIN_APPROACH_SPEED_MPS);
-  const elapsedMs = to.elapsedMs + (MS_PER_SECOND * Math.max(0, remainingM)) / speedMps;
-  const gapM = Math.max(Math.abs(remainingM), getDistanceM(to, finish) - LINE_HALF_WIDTH_M);
+  const elapsedMs = to.elapsedMs + (MS_PER_SECOND * remainingM) / speedMps;
+  const gapM = Math.max(remainingM, distanceM - LINE_HALF_WIDTH_M);
   return { elapsedMs, coveredM, gapM, isFinal: Math.round(gapM) === 0 };
 }
 
@@ -55,7 +62,7 @@ export function estimateFinishPassage(
   direction: Vector,
 ): PassageEstimate | null {
   if (getClosestApproach(step.from, step.to, finish).distanceM >= getOuterRadiusM(finish)) {
-    return finalizeOnExit(previous, step, finish);
+    return previous;
   }
 
   const crossing = estimateCrossing(step, finish, direction);
@@ -66,7 +73,7 @@ export function estimateFinishPassage(
 
   const isApproaching =
     !previous || (crossing.gapM < previous.gapM && step.recentSpeedMps >= MIN_APPROACH_SPEED_MPS);
-  return finalizeOnExit(isApproaching ? crossing : previous, step, finish);
+  return isApproaching ? crossing : previous;
 }
 
 /** A tap on Finish at the line ends the race time. Further out the prediction stands, so it gains nothing. */

@@ -1,4 +1,4 @@
-import { getDistanceM } from '../geo';
+import { getDistanceM, type LatLng } from '../geo';
 import { estimateFinishPassage, limitToEndOfRun } from './finishTiming';
 import {
   estimateCheckpointPassage,
@@ -12,6 +12,9 @@ import { getUnobservedAllowanceM } from './unobservedMovement';
 /** The share of a leg that must be covered where the course comes near its end more than once. */
 const MIN_LEG_FRACTION = 0.8;
 
+/** The most that a leg's measured distance exceeds its length, as a share of that length. */
+const MAX_LEG_FRACTION = 1.03;
+
 /** Matches the track against the checkpoints in their order. */
 export interface MatcherState {
   /** The moving time of each passage, indexed by checkpoint order; null for a skipped checkpoint. */
@@ -20,6 +23,13 @@ export interface MatcherState {
   legStartM: number;
   /** The checkpoint that the runner is near but has not passed yet. */
   approach: { order: number; estimate: PassageEstimate } | null;
+}
+
+/** The part of the race since the last passage. */
+interface Leg {
+  /** The `distanceFromStartM` of the checkpoint last passed. */
+  fromM: number;
+  coveredM: number;
 }
 
 export function createMatcher(): MatcherState {
@@ -40,13 +50,29 @@ export function startMatcher(firstPoint: TimedPoint, { checkpoints }: TimingPlan
 }
 
 /** On laps and out-and-backs, tells the visit that is due from an earlier one by the distance run. */
-function isDue(checkpoint: PlannedCheckpoint, lastPassedM: number, legCoveredM: number): boolean {
+function isDue(checkpoint: PlannedCheckpoint, leg: Leg): boolean {
   if (checkpoint.earlierVisitM === null) return true;
-  const earlierLegM = checkpoint.earlierVisitM - lastPassedM;
+  const earlierLegM = checkpoint.earlierVisitM - leg.fromM;
   const isEarlierVisitOver = earlierLegM < -2 * getOuterRadiusM(checkpoint);
   if (isEarlierVisitOver) return true;
-  const legM = checkpoint.distanceFromStartM - lastPassedM;
-  return legCoveredM >= Math.max(MIN_LEG_FRACTION * legM, (earlierLegM + legM) / 2);
+  const legM = checkpoint.distanceFromStartM - leg.fromM;
+  return leg.coveredM >= Math.max(MIN_LEG_FRACTION * legM, (earlierLegM + legM) / 2);
+}
+
+/**
+ * An uncertain estimate stands once the runner has left the checkpoint. At the finish, and where the
+ * course returns, it stands only after the whole leg: until then the visit that is due may follow.
+ */
+function canImproveEstimate(
+  checkpoint: PlannedCheckpoint,
+  isFinish: boolean,
+  position: LatLng,
+  leg: Leg,
+): boolean {
+  const outerRadiusM = getOuterRadiusM(checkpoint);
+  if (getDistanceM(position, checkpoint) < outerRadiusM) return true;
+  const maxLegM = MAX_LEG_FRACTION * (checkpoint.distanceFromStartM - leg.fromM) + outerRadiusM;
+  return (isFinish || checkpoint.earlierVisitM !== null) && leg.coveredM < maxLegM;
 }
 
 function recordPassage(
@@ -73,19 +99,24 @@ export function advanceMatcher(
 ): MatcherState {
   const { checkpoints, finishDirection } = plan;
   const nextOrder = matcher.elapsedMsByOrder.length;
-  const lastPassedM = checkpoints[Math.max(0, nextOrder - 1)]?.distanceFromStartM ?? 0;
+  const leg = {
+    fromM: checkpoints[Math.max(0, nextOrder - 1)]?.distanceFromStartM ?? 0,
+    coveredM: step.coveredM - matcher.legStartM,
+  };
 
   for (const checkpoint of checkpoints.slice(nextOrder, nextOrder + 1 + maxSkipCount)) {
     const { order } = checkpoint;
     const previous = matcher.approach?.order === order ? matcher.approach.estimate : null;
-    if (!previous && !isDue(checkpoint, lastPassedM, step.coveredM - matcher.legStartM)) continue;
+    if (!previous && !isDue(checkpoint, leg)) continue;
 
-    const estimate =
-      order === checkpoints.length - 1
-        ? estimateFinishPassage(previous, step, checkpoint, finishDirection)
-        : estimateCheckpointPassage(previous, step, checkpoint);
+    const isFinish = order === checkpoints.length - 1;
+    const estimate = isFinish
+      ? estimateFinishPassage(previous, step, checkpoint, finishDirection)
+      : estimateCheckpointPassage(previous, step, checkpoint);
     if (!estimate) continue;
-    if (!estimate.isFinal) return { ...matcher, approach: { order, estimate } };
+    if (!estimate.isFinal && canImproveEstimate(checkpoint, isFinish, step.to, leg)) {
+      return { ...matcher, approach: { order, estimate } };
+    }
     // A step across a signal gap can pass several checkpoints.
     return advanceMatcher(recordPassage(matcher, order, estimate), step, plan, maxSkipCount);
   }

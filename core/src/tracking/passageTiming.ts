@@ -25,7 +25,7 @@ export interface PassageEstimate {
   coveredM: number;
   /** How far from the checkpoint, or from the finish line, the estimate was made. */
   gapM: number;
-  /** Whether later steps can no longer improve the estimate. */
+  /** Whether the passage is certain, so that no later step can improve the estimate. */
   isFinal: boolean;
 }
 
@@ -54,19 +54,6 @@ function getEntryFraction({ from, to }: Step, checkpoint: Checkpoint): number {
   return Math.min(1, (-halfB - Math.sqrt(Math.max(0, halfB ** 2 - a * c))) / a);
 }
 
-export function finalizeOnExit(
-  estimate: PassageEstimate | null,
-  { to }: Step,
-  checkpoint: Checkpoint,
-): PassageEstimate | null {
-  return (
-    estimate && {
-      ...estimate,
-      isFinal: getDistanceM(to, checkpoint) >= getOuterRadiusM(checkpoint),
-    }
-  );
-}
-
 /** A checkpoint is passed on entering its radius, or else at the closest approach in the outer one. */
 export function estimateCheckpointPassage(
   previous: PassageEstimate | null,
@@ -79,9 +66,5 @@ export function estimateCheckpointPassage(
     return { ...entry, coveredM: entry.coveredM + checkpoint.radiusM, isFinal: true };
   }
   const isCloser = distanceM < (previous?.gapM ?? getOuterRadiusM(checkpoint));
-  return finalizeOnExit(
-    isCloser ? createEstimate(step, fraction, distanceM) : previous,
-    step,
-    checkpoint,
-  );
+  return isCloser ? createEstimate(step, fraction, distanceM) : previous;
 }

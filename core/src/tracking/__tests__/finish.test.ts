@@ -102,3 +102,12 @@ test('finds the line on a recorded course that ends in a cluster of points', () 
 
   expect(result.elapsedSeconds).toBe(250);
 });
+
+test('ignores a pass beside the finish before a final U-turn', () => {
+  const uTurnLine = createLine([0, 0], [0, 940], [10, 940], [10, 890]);
+  const uTurnRace = createRaceTiming(createTestCourse(uTurnLine));
+
+  const { result } = finishTrace(createTrace({ line: uTurnLine }), uTurnRace);
+
+  expect(result.elapsedSeconds).toBe(250);
+});

@@ -90,3 +90,13 @@ test('ignores a pass at 65 m from the finish, although noise brings it under 60 
 
   expect(result.elapsedSeconds).toBe(250);
 });
+
+test('prefers the due pass to a wide one from the opposite straight of a track', () => {
+  const lap = createLine([0, 0], [0, 63], [74, 63], [74, -63], [0, -63], [0, 0]);
+  const innerLap = createLine([0, 0], [0, 72], [56, 72], [56, -72], [0, -72], [0, 0]);
+  const race = createRaceTiming(createTestCourse([...lap, ...lap, ...lap], 200));
+
+  const { result } = finishTrace(createTrace({ line: [...innerLap, ...lap, ...lap] }), race);
+
+  expect(result.elapsedSeconds).toBe(300);
+});
