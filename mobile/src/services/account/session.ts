@@ -28,6 +28,7 @@ export interface Session {
   anonymousApi: ApiClient;
   /** Returns the current account, and throws when there is none. */
   requireAccount(): Account;
+  isCurrentUser(userId: string): boolean;
   /** Reads the stored session unless it is loaded. Never rejects and never uses the network. */
   restoreSession(): Promise<SessionState>;
   openSession(reply: SignInReply): Promise<void>;
@@ -54,6 +55,10 @@ export function createSession(
   const store = createStore<SessionState>(() => ({ status: 'loading', account: null }));
   const mutex = new Mutex();
 
+  function isCurrentUser(userId: string): boolean {
+    return store.getState().account?.user.id === userId;
+  }
+
   function writeCredentials(credentials: Credentials): Promise<void> {
     return credentialStore.writeCredentials(JSON.stringify(credentials));
   }
@@ -66,6 +71,17 @@ export function createSession(
     await writeCredentials({ userId: account.user.id, token: null }).catch(() => {});
   }
 
+  /** Ignores a write after the account has closed, such as a late reply that fills a cache. */
+  function createAccountStorage(userId: string): KeyValueStorage {
+    const accountStorage = getAccountStorage(storage, userId);
+    return {
+      ...accountStorage,
+      async setItem(key, value) {
+        if (isCurrentUser(userId)) await accountStorage.setItem(key, value);
+      },
+    };
+  }
+
   function createAccountState(user: User, token: string | null): SessionState {
     const api: ApiClient = createApiClient({
       baseUrl: apiUrl,
@@ -74,7 +90,7 @@ export function createSession(
     });
     return {
       status: token === null ? 'expired' : 'signedIn',
-      account: { user, api, storage: getAccountStorage(storage, user.id) },
+      account: { user, api, storage: createAccountStorage(user.id) },
     };
   }
 
@@ -107,6 +123,7 @@ export function createSession(
     store,
     anonymousApi: createApiClient({ baseUrl: apiUrl }),
     requireAccount,
+    isCurrentUser,
     restoreSession: () =>
       mutex.runExclusive(async () => {
         const { status } = store.getState();

@@ -1,5 +1,8 @@
 import type { KeyValueStorage } from '../device/storage';
 
+/** iOS keeps shorter values in one manifest, which lists every key and is rewritten whole. */
+const MIN_VALUE_LENGTH = 1025;
+
 /** Resolves to null for a missing key. A read error rejects, since it does not mean "no value". */
 export async function readJson<Value>(
   storage: KeyValueStorage,
@@ -10,5 +13,5 @@ export async function readJson<Value>(
 }
 
 export function writeJson(storage: KeyValueStorage, key: string, value: unknown): Promise<void> {
-  return storage.setItem(key, JSON.stringify(value));
+  return storage.setItem(key, JSON.stringify(value).padEnd(MIN_VALUE_LENGTH));
 }

@@ -1,6 +1,6 @@
 import type { TrackPoint } from '@chipless/core';
 
-import { readJson } from './json';
+import { readJson, writeJson } from './json';
 import { decodePoints, encodePoint, type PointTuple } from './pointCodec';
 import { createScopedStorage } from '../account/createScopedStorage';
 import type { KeyValueStorage } from '../device/storage';
@@ -8,10 +8,7 @@ import type { KeyValueStorage } from '../device/storage';
 const CHUNK_KEY_PREFIX = 'points/';
 
 /** About 4 KB. Each fix rewrites the last chunk, so a larger one costs more bytes for each fix. */
-export const CHUNK_POINT_COUNT = 200;
-
-/** iOS keeps shorter values in one manifest, which lists every key and is rewritten whole. */
-const MIN_CHUNK_LENGTH = 1025;
+const CHUNK_POINT_COUNT = 200;
 
 /** The incomplete last chunk of a log. */
 export interface LogTail {
@@ -20,7 +17,7 @@ export interface LogTail {
   lastPoint: TrackPoint | null;
 }
 
-export interface LogSlice {
+interface LogSlice {
   points: TrackPoint[];
   /** The index in the log that follows `points`. */
   endIndex: number;
@@ -40,8 +37,7 @@ async function readChunk(storage: KeyValueStorage, chunkIndex: number): Promise<
 }
 
 function writeChunk(storage: KeyValueStorage, { chunkIndex, tuples }: LogTail): Promise<void> {
-  const json = JSON.stringify(tuples).padEnd(MIN_CHUNK_LENGTH);
-  return storage.setItem(CHUNK_KEY_PREFIX + chunkIndex, json);
+  return writeJson(storage, CHUNK_KEY_PREFIX + chunkIndex, tuples);
 }
 
 /** Stores `points`, which must be quantized, after `previousTail`, and resolves to the new tail. */

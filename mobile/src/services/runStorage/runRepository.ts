@@ -23,10 +23,12 @@ export interface RunRepository {
   listRuns(): Promise<StoredRuns>;
   readRecord(runId: string): Promise<RunRecord | null>;
   writeRecord(record: RunRecord): Promise<void>;
-  /** The mark stays until `removeRun`, so that the deletion can reach the server later. */
-  markRunDeleted(runId: string): Promise<void>;
-  removeRun(runId: string): Promise<void>;
-  /** Removes the data of deleted runs, and what an interrupted import or removal left behind. */
+  /** Comes before `removeOrphanedKeys`, since removing several keys is not atomic on iOS. */
+  removeRecord(runId: string): Promise<void>;
+  /** The mark outlives the run's data, so that the deletion can reach the server later. */
+  writeDeletionMark(runId: string): Promise<void>;
+  removeDeletionMark(runId: string): Promise<void>;
+  /** Removes the data of each run that has a deletion mark or no record. */
   removeOrphanedKeys(): Promise<void>;
 }
 
@@ -63,13 +65,9 @@ export function createRunRepository(deviceStorage: KeyValueStorage, userId: stri
       return { records, deletedRunIds };
     },
     writeRecord: (record) => writeJson(getRunStorage(record.id), RECORD_KEY, record),
-    markRunDeleted: (runId) => writeJson(getRunStorage(runId), DELETION_KEY, true),
-    async removeRun(runId) {
-      const runStorage = getRunStorage(runId);
-      // `multiRemove` is not atomic on iOS, and a record must never outlive its points.
-      await runStorage.multiRemove([RECORD_KEY]);
-      await runStorage.multiRemove(await runStorage.getAllKeys());
-    },
+    removeRecord: (runId) => getRunStorage(runId).multiRemove([RECORD_KEY]),
+    writeDeletionMark: (runId) => writeJson(getRunStorage(runId), DELETION_KEY, true),
+    removeDeletionMark: (runId) => getRunStorage(runId).multiRemove([DELETION_KEY]),
     async removeOrphanedKeys() {
       const keys = await storage.getAllKeys();
       const { runIds } = parseKeys(keys);

@@ -52,7 +52,7 @@ async function createRun(
         () => 'gpsRefused' as const,
       );
   if (failure === null) return { ...createActiveRun(repository, record), access };
-  await repository.removeRun(record.id);
+  await repository.removeRecord(record.id);
   return failure;
 }
 

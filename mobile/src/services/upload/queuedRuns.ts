@@ -8,7 +8,6 @@ import {
   type RunOutcome,
   type RunStatus,
   TRACK_RETENTION_MS,
-  type TrackingState,
 } from '@chipless/core';
 
 import type { QueuedRun, UploadQueueState } from './types';
@@ -29,17 +28,8 @@ export async function readQueueState(repository: RunRepository): Promise<UploadQ
   return { runs, deletedRunIds };
 }
 
-function computeOutcome(record: RunRecord, tracking: TrackingState): RunOutcome {
-  const { segments, race, distanceM = 0 } = record;
-  const movingMs = getMovingMs(segments, Infinity);
-  const finalState = finishTracking(tracking, getTrackingContext(record));
-  const outcome = getRunOutcome(finalState, { segments, movingMs, race });
-  const hasPoints = tracking.lastPointT !== null;
-  return hasPoints ? outcome : { ...outcome, ...getRunTotals(distanceM, movingMs) };
-}
-
-function getFinalStatus({ race }: RunRecord, { result }: RunOutcome): RunStatus {
-  if (!race) return 'finished';
+function getEndedStatus({ finishOrder, result }: RunOutcome): RunStatus {
+  if (finishOrder === null) return 'finished';
   return result ? 'submitted' : 'rejected';
 }
 
@@ -53,22 +43,28 @@ export async function computeQueuedRun(
 
   const storage = repository.getRunStorage(runId);
   const { tracking } = await readTrack(storage, record);
-  const { points } = await readPoints(storage);
-  const outcome = computeOutcome(record, tracking);
-  const { race, source, startedAt, segments } = record;
+  const route = createRoute((await readPoints(storage)).points);
+  const { source, startedAt, segments, distanceM = 0 } = record;
+  const isImportWithoutRoute = source === 'health_import' && route.length === 0;
+  const race = isImportWithoutRoute ? null : record.race;
+
   const endedAt = segments.at(-1)?.endedAt ?? startedAt;
+  const movingMs = getMovingMs(segments, endedAt);
+  const finalState = finishTracking(tracking, getTrackingContext(record));
+  const outcome = getRunOutcome(finalState, { segments, movingMs, race });
   return {
     ...outcome,
+    ...(isImportWithoutRoute && getRunTotals(distanceM, movingMs)),
     id: runId,
     raceId: race?.id ?? null,
     raceName: race?.name ?? null,
     raceSlug: race?.publicSlug ?? null,
     source,
-    status: getFinalStatus(record, outcome),
+    status: getEndedStatus(outcome),
     startedAt: new Date(startedAt).toISOString(),
     endedAt: new Date(endedAt).toISOString(),
     rawTrackExpiresAt: new Date(endedAt + TRACK_RETENTION_MS).toISOString(),
-    route: createRoute(points),
+    route,
     eligibleRaces: [],
   };
 }

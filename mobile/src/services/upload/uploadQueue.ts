@@ -42,37 +42,43 @@ export function createUploadQueue({
     return createRunRepository(storage, user.id);
   }
 
-  /** Also removes what the phone must no longer hold: deleted runs and expired routes. */
-  function reloadStore(account: Account): Promise<void> {
-    return mutex.runExclusive(async () => {
-      isStoreStale = true;
-      const repository = getRepository(account);
-      await repository.removeOrphanedKeys();
-      const state = await readQueueState(repository);
-      if (session.store.getState().account?.user.id === account.user.id) store.setState(state);
-      await updateCachedRuns(account.storage, (runs) =>
-        runs.filter(({ id }) => !state.deletedRunIds.includes(id)),
-      );
+  /**
+   * Also removes what the phone must no longer hold: deleted runs and expired routes. It never
+   * rejects; the next pass repeats a reload that failed.
+   */
+  async function reloadStore(account: Account): Promise<void> {
+    const repository = getRepository(account);
+    try {
+      await mutex.runExclusive(async () => {
+        await repository.removeOrphanedKeys();
+        const state = await readQueueState(repository);
+        if (session.isCurrentUser(account.user.id)) store.setState(state);
+        await updateCachedRuns(account.storage, (runs) =>
+          runs.filter(({ id }) => !state.deletedRunIds.includes(id)),
+        );
+      });
       isStoreStale = false;
-    });
+    } catch {
+      isStoreStale = true;
+    }
   }
 
   async function refreshQueue(): Promise<void> {
     const { account } = await session.restoreSession();
-    // The pass repeats a reload that failed.
-    if (account) await reloadStore(account).catch(() => {});
+    if (account) await reloadStore(account);
     scheduler.requestPass();
   }
 
   async function acknowledgeRun(account: Account, runId: string, reply: Run | null): Promise<void> {
+    const repository = getRepository(account);
     await mutex.runExclusive(async () => {
-      isStoreStale = true;
-      // The removal comes first, because the reply may need its space.
-      await getRepository(account).removeRun(runId);
       await updateCachedRuns(account.storage, (runs) => {
         const otherRuns = runs.filter(({ id }) => id !== runId);
         return reply ? [reply, ...otherRuns] : otherRuns;
       }).catch(() => {});
+      await repository.removeRecord(runId);
+      // A run that was deleted while its finish was in flight keeps its mark for the next pass.
+      if (!reply) await repository.removeDeletionMark(runId);
     });
     await reloadStore(account);
     uploadListeners.forEach((listener) => listener());
@@ -92,6 +98,7 @@ export function createUploadQueue({
     try {
       const { status, account } = await session.restoreSession();
       if (status !== 'signedIn') return;
+      if (isStoreStale) await reloadStore(account);
       await uploadStoredRuns({
         api: account.api,
         repository: getRepository(account),
@@ -102,7 +109,6 @@ export function createUploadQueue({
           await reloadStore(account);
         },
       });
-      if (isStoreStale) await reloadStore(account);
     } finally {
       // Once a run has ended no fix retries the changes held in memory, so the retry timer does.
       await storage.flushChanges();
@@ -135,7 +141,7 @@ export function createUploadQueue({
       await refreshQueue();
     },
     async deleteRun(runId) {
-      await getRepository(session.requireAccount()).markRunDeleted(runId);
+      await getRepository(session.requireAccount()).writeDeletionMark(runId);
       await refreshQueue();
     },
     onRunUploaded(listener) {

@@ -69,6 +69,7 @@ export async function uploadRun(context: UploadContext, record: RunRecord): Prom
 
   if (!progress.isCreated) await api.createRun(toCreateRequest(record), createSignal());
   await uploadPoints(context, record.id, { ...progress, isCreated: true });
-  if (record.status !== 'finished') return null;
+  // The run can have been deleted during the upload.
+  if (record.status !== 'finished' || !(await repository.readRecord(record.id))) return null;
   return api.finishRun(record.id, record.segments, createSignal());
 }
