@@ -1,7 +1,7 @@
 import type { Fix, Segment, TrackPoint } from './types';
 
 /** Halves a 2 Hz source, and keeps every fix of a 1 Hz source despite its jitter. */
-export const MIN_POINT_INTERVAL_MS = 750;
+const MIN_POINT_INTERVAL_MS = 750;
 
 /** Whether `fix` is late enough to follow the point at `lastPointT`, which is null for none. */
 export function isNewFix(fix: Fix, lastPointT: number | null): boolean {

@@ -37,15 +37,15 @@ export function getOuterRadiusM({ radiusM }: Checkpoint): number {
 function findVisitOffsetsM({ vertices }: MeasuredLine, checkpoint: Checkpoint): number[] {
   const nearM = getOuterRadiusM(checkpoint) + VISIT_MARGIN_M;
   const approaches: { offsetM: number; distanceM: number }[] = [];
+  // The line cannot come near the checkpoint sooner than a straight line to it would.
+  let nextPossibleOffsetM = 0;
   vertices.forEach((to, index) => {
+    if (to.offsetM < nextPossibleOffsetM) return;
     const from = vertices[index - 1] ?? to;
     const { fraction, distanceM } = getClosestApproach(from, to, checkpoint);
-    if (distanceM < nearM) {
-      approaches.push({
-        offsetM: interpolateNumber(from.offsetM, to.offsetM, fraction),
-        distanceM,
-      });
-    }
+    const offsetM = interpolateNumber(from.offsetM, to.offsetM, fraction);
+    if (distanceM < nearM) approaches.push({ offsetM, distanceM });
+    nextPossibleOffsetM = to.offsetM + getDistanceM(to, checkpoint) - nearM;
   });
 
   // Approaches less than the zone's diameter apart belong to one visit, which the closest represents.
