@@ -1,9 +1,13 @@
 import { createHash } from 'node:crypto';
 
 import { hash, verify } from 'argon2';
+import pLimit from 'p-limit';
 
-/** OWASP's Argon2id parameters. Node runs four hashes at a time, which need 76 MiB in all. */
+/** OWASP's Argon2id parameters. `memoryCost` is in KiB. */
 const ARGON2_OPTIONS = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
+
+/** Leaves two of Node's four worker threads free, so that sign-ins never delay a ranking's gzip. */
+const limitConcurrency = pLimit(2);
 
 /** A fast, unsalted hash, for a value that a query looks up. */
 export function hashLookupKey(key: string): Buffer {
@@ -12,12 +16,12 @@ export function hashLookupKey(key: string): Buffer {
 
 /** A slow, salted hash, for a guessable secret: a password or a sign-in code. */
 export function hashSecret(secret: string): Promise<string> {
-  return hash(secret, ARGON2_OPTIONS);
+  return limitConcurrency(() => hash(secret, ARGON2_OPTIONS));
 }
 
 /** Computes one hash even when `secretHash` is null, so that the duration does not reveal it. */
 export async function verifySecret(secretHash: string | null, secret: string): Promise<boolean> {
-  if (secretHash !== null) return verify(secretHash, secret);
+  if (secretHash !== null) return limitConcurrency(() => verify(secretHash, secret));
   await hashSecret(secret);
   return false;
 }
