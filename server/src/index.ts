@@ -20,7 +20,9 @@ async function startServer(): Promise<{ stop(): Promise<void> }> {
     clock: systemClock,
     logger,
   };
-  await runMigrations(config.DATABASE_URL, logger);
+  await runMigrations(config.DATABASE_URL, logger).catch((error: Error) => {
+    throw new Error(`migrating the database at DATABASE_URL failed: ${error.message}`);
+  });
 
   const app = createApp(context).set('trust proxy', config.TRUSTED_PROXY_COUNT);
   const httpServer = await startHttpServer(app, { host: config.HOST, port: config.PORT });
@@ -43,7 +45,7 @@ process.on('uncaughtException', (error) => {
 });
 
 const server = await startServer().catch((error: Error) => {
-  logger.fatal({ err: error }, `Cannot start: ${error.message}`);
+  console.error(`Cannot start: ${error.message}`);
   process.exit(1);
 });
 

@@ -28,7 +28,8 @@ export async function startProductionServer({
   env,
 }: ProductionServerOptions): Promise<ProductionServer> {
   const smtpServer = await startSmtpServer();
-  const [, ...nodeArguments] = rootPackage.scripts.start.split(' ');
+  const command = rootPackage.scripts.start.split(' ');
+  const nodeArguments = command.slice(command.indexOf('node') + 1);
   const child = spawn(process.execPath, nodeArguments, {
     cwd: new URL('../..', import.meta.url),
     env: {
