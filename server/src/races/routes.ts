@@ -12,6 +12,7 @@ import { createDraft, deleteDraft, updateDraft, updateDraftCheckpoints } from '.
 import { getRace } from './getRace';
 import { listRaces, listRegisteredRaces } from './listRaces';
 import { closeRace, publishRace } from './publishing';
+import { queueLargeUploads } from './queueLargeUploads';
 import { readRaceBody } from './readRaceBody';
 import { getCaller, requireRole } from '../auth/middleware';
 import type { AppContext } from '../context';
@@ -49,21 +50,33 @@ export function createRacesRouter(context: AppContext): Router {
     response.json(await listRegisteredRaces(pool, getCaller(response).userId, clock.getNowMs()));
   });
 
-  router.post('/races', requireRole('organizer'), readRaceBody, async (request, response) => {
-    const { userId } = getCaller(response);
-    const raceId = await createDraft(pool, userId, parseInput(createRaceSchema, request.body));
-    response.status(201).json(await getRace(context, { raceId, userId }));
-  });
+  router.post(
+    '/races',
+    requireRole('organizer'),
+    queueLargeUploads,
+    readRaceBody,
+    async (request, response) => {
+      const { userId } = getCaller(response);
+      const raceId = await createDraft(pool, userId, parseInput(createRaceSchema, request.body));
+      response.status(201).json(await getRace(context, { raceId, userId }));
+    },
+  );
 
   router.get('/races/:id', async (request, response) => {
     response.json(await getRace(context, parseRaceAccess(request, response)));
   });
 
-  router.put('/races/:id', requireOwnRace(context), readRaceBody, async (request, response) => {
-    const access = parseRaceAccess(request, response);
-    await updateDraft(pool, access, parseInput(updateRaceSchema, request.body));
-    response.json(await getRace(context, access));
-  });
+  router.put(
+    '/races/:id',
+    requireOwnRace(context),
+    queueLargeUploads,
+    readRaceBody,
+    async (request, response) => {
+      const access = parseRaceAccess(request, response);
+      await updateDraft(pool, access, parseInput(updateRaceSchema, request.body));
+      response.json(await getRace(context, access));
+    },
+  );
 
   router.put('/races/:id/checkpoints', readJsonBody, async (request, response) => {
     const access = parseRaceAccess(request, response);

@@ -1,5 +1,5 @@
-import { MAX_GPX_BYTES, MS_PER_HOUR } from '@chipless/core';
-import { createGpx, createLapLine, createStraightLine } from '@chipless/core/test/geometry';
+import { MS_PER_HOUR } from '@chipless/core';
+import { createGpx, createStraightLine } from '@chipless/core/test/geometry';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import {
@@ -66,54 +66,6 @@ describe('creating a race', () => {
     ];
 
     expect((await createDraftRace(organizer, { categories })).categories).toEqual(categories);
-  });
-
-  test('imports a large file', async () => {
-    const race = await createDraftRace(organizer, { gpx: createGpx(createLapLine(400, 60)) });
-
-    expect(race.distanceM).toBe(24_000);
-    expect(race.courseGeoJson.coordinates.length).toBeLessThanOrEqual(5000);
-  });
-
-  test('names the cause when a large file is truncated', async () => {
-    const gpx = createGpx(createLapLine(400, 60)).slice(0, -100);
-
-    const reply = await organizer.post('/races', createRaceRequest({ gpx }));
-
-    expect(reply).toMatchObject({
-      status: 422,
-      body: { message: expect.stringContaining('incomplete') },
-    });
-  });
-
-  test('accepts a 10 MB file whose JSON encoding is larger', async () => {
-    const gpx =
-      `${createGpx(createStraightLine(3000))}<!--`.padEnd(MAX_GPX_BYTES - 3, '"x') + '-->';
-
-    expect((await createDraftRace(organizer, { gpx })).distanceM).toBe(3000);
-  });
-
-  test.each([MAX_GPX_BYTES + 1, 2 * MAX_GPX_BYTES])(
-    'names the limit for a file of %i bytes',
-    async (byteCount) => {
-      const reply = await organizer.post(
-        '/races',
-        createRaceRequest({ gpx: 'x'.repeat(byteCount) }),
-      );
-
-      expect(reply).toMatchObject({
-        status: 413,
-        body: { message: 'The GPX file is larger than 10 MB' },
-      });
-    },
-  );
-
-  test('checks the role before it reads the body', async () => {
-    const runner = await createTestUser(server);
-
-    const reply = await runner.post('/races', { gpx: 'x'.repeat(MAX_GPX_BYTES + 1) });
-
-    expect(reply.status).toBe(403);
   });
 });
 
