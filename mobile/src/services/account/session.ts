@@ -32,7 +32,7 @@ export interface Session {
   /** Reads the stored session unless it is loaded. Never rejects and never uses the network. */
   restoreSession(): Promise<SessionState>;
   openSession(reply: SignInReply): Promise<void>;
-  /** Forgets the token. Screens call `AccountActions.signOut`, which also ends an open run. */
+  /** Forgets the token and the profile. Screens call `AccountActions.signOut` instead. */
   closeSession(): Promise<void>;
   updateUser(changes: UpdateUserRequest): Promise<void>;
   refreshUser(): Promise<void>;
@@ -145,8 +145,10 @@ export function createSession(
       }),
     closeSession: () =>
       mutex.runExclusive(async () => {
+        const { account } = store.getState();
         await credentialStore.deleteCredentials();
         store.setState({ status: 'signedOut', account: null });
+        await account?.storage.multiRemove([PROFILE_KEY]);
       }),
     async updateUser(changes) {
       await replaceUser(await requireAccount().api.updateUser(changes));

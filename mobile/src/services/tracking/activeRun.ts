@@ -60,10 +60,11 @@ export function replaceClock(run: ActiveRun, clock: RunClock): ActiveRun {
 
 export function toOpenRun(run: ActiveRun, hasStorageFailure: boolean): OpenRun {
   const { id, race, status, segments, clockOffsets } = run.record;
+  if (status === 'finished') throw new RangeError(`Run ${id} is finished, so it is not open`);
   return {
     id,
     race,
-    status: status === 'finished' ? 'finishing' : status,
+    status,
     segments,
     clockOffsetMs: clockOffsets.deviceMs,
     tracking: run.track.tracking,

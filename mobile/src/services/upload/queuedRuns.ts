@@ -13,7 +13,6 @@ import {
 import type { QueuedRun, UploadQueueState } from './types';
 import { readUploadProgress } from './uploadProgress';
 import { readPoints } from '../runStorage/pointLog';
-import type { RunRecord } from '../runStorage/runRecord';
 import type { RunRepository } from '../runStorage/runRepository';
 import { getTrackingContext, readTrack } from '../tracking/track';
 

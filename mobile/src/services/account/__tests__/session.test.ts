@@ -47,6 +47,14 @@ test('revokes the token at sign-out', async () => {
   expect((await phone.user.get('/me')).status).toBe(401);
 });
 
+test('removes the profile from the phone at sign-out', async () => {
+  const phone = await launchSignedInPhone({ hasUi: false });
+
+  await phone.services.accountActions.signOut();
+
+  expect(JSON.stringify([...phone.storage.items])).not.toContain(phone.user.email);
+});
+
 test('does not cache a reply that arrives after the account is deleted', async () => {
   const phone = await launchSignedInPhone({ hasUi: false });
   const { storage } = phone.services.session.requireAccount();
