@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAction } from '../../hooks/useAction';
 import type { QueryResult } from '../../hooks/useQuery';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { NetworkError } from '../../services/api/errors';
@@ -20,7 +21,7 @@ export function QueryView<Data>({
 }: QueryViewProps<Data>): ReactNode {
   const { t } = useTranslation();
   const isOffline = error instanceof NetworkError;
-  const retryAction = { label: t('common.retry'), onPress: reload };
+  const staleRetry = useAction(reload);
 
   if (data === undefined) {
     if (!error) return <Spinner />;
@@ -29,7 +30,7 @@ export function QueryView<Data>({
         icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
         title={isOffline ? t('common.errors.offlineTitle') : t('common.errors.loadTitle')}
         message={getErrorMessage(error, t)}
-        action={retryAction}
+        action={{ label: t('common.retry'), onPress: reload }}
       />
     );
   }
@@ -41,7 +42,10 @@ export function QueryView<Data>({
             tone="warning"
             icon="cloud-offline-outline"
             message={isOffline ? t('common.errors.staleOffline') : t('common.errors.stale')}
-            action={retryAction}
+            action={{
+              label: staleRetry.isPending ? t('common.loading') : t('common.retry'),
+              onPress: staleRetry.execute,
+            }}
           />
         </View>
       )}

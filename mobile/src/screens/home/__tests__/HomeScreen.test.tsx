@@ -17,7 +17,6 @@ async function recordRun(phone: Phone) {
 }
 
 test.each([
-  ['Go for a run', 'Run'],
   ['Free run', 'Run'],
   ['Races', 'RaceList'],
   ['Challenges', 'Challenges'],

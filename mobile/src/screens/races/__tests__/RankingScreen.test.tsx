@@ -79,6 +79,16 @@ test('keeps the rows and the time of the last reply while the server is unreacha
   expect(getRowLabels()).toHaveLength(2);
 });
 
+test('shows that a Retry is in progress', async () => {
+  const { phone } = await openRanking();
+  phone.network.addFault({ type: 'hang' });
+  await phone.advanceSeconds(20);
+
+  await phone.press('Retry');
+
+  expect(screen.getByText('Loading')).toBeOnTheScreen();
+});
+
 test('recovers by itself when the server returns', async () => {
   const { phone } = await openRanking();
   phone.network.addFault({ type: 'htmlPage' });
