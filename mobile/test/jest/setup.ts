@@ -31,6 +31,9 @@ const ANDROID_API_LEVEL = 35;
 if (Platform.OS === 'android')
   Object.defineProperty(Platform, 'Version', { get: () => ANDROID_API_LEVEL });
 
+// React's development build captures a stack for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
 const consoleMessages: string[] = [];
 
 function recordConsoleMessage(...parameters: unknown[]): void {
