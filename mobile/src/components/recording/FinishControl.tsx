@@ -1,15 +1,12 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Animated, Easing, StyleSheet } from 'react-native';
+import { ActivityIndicator, Animated, Easing, StyleSheet, View } from 'react-native';
 
 import { RoundControl } from './RoundControl';
-import { radius, useColors } from '../../theme';
+import { radius, space, useColors } from '../../theme';
 import { Icon } from '../ui';
 
 const HOLD_DURATION_MS = 1200;
-
-/** The fill grows past the button, so that it shows around the thumb. */
-const FULL_FILL_SCALE = 1.4;
 
 interface FinishControlProps {
   requiresHold: boolean;
@@ -25,7 +22,7 @@ function HoldFill({ onComplete }: { onComplete: () => void }): ReactNode {
 
   useEffect(() => {
     Animated.timing(scale, {
-      toValue: FULL_FILL_SCALE,
+      toValue: 1,
       duration: HOLD_DURATION_MS,
       easing: Easing.linear,
       useNativeDriver: true,
@@ -35,9 +32,11 @@ function HoldFill({ onComplete }: { onComplete: () => void }): ReactNode {
   }, [scale]);
 
   return (
-    <Animated.View
-      style={[styles.fill, { backgroundColor: colors.text, transform: [{ scale }] }]}
-    />
+    <View style={[styles.ring, { borderColor: colors.error }]}>
+      <Animated.View
+        style={[styles.fill, { backgroundColor: colors.text, transform: [{ scale }] }]}
+      />
+    </View>
   );
 }
 
@@ -72,5 +71,7 @@ export function FinishControl({ requiresHold, isBusy, onFinish }: FinishControlP
 }
 
 const styles = StyleSheet.create({
-  fill: { position: 'absolute', inset: 0, borderRadius: radius.pill, opacity: 0.5 },
+  // Larger than the button, so that it shows around the thumb.
+  ring: { position: 'absolute', inset: -space.md, borderRadius: radius.pill, borderWidth: 2 },
+  fill: { flex: 1, borderRadius: radius.pill, opacity: 0.6 },
 });

@@ -3,12 +3,13 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { MapArea } from './MapArea';
 import { useCourse } from './useCourse';
 import { useRace } from '../../hooks/useRace';
 import { RouteMap } from '../map/RouteMap';
 import { Card, Icon, Text } from '../ui';
 
-const MAP_HEIGHT = 240;
+const MIN_MAP_HEIGHT = 120;
 
 interface LiveRouteProps {
   raceId?: string;
@@ -20,7 +21,11 @@ function OpenRouteMap({ course, route }: { course?: Course; route: LinePosition[
   const { t } = useTranslation();
   if (course || route.some((line) => line.length > 0)) {
     return (
-      <RouteMap course={course} route={route} height={MAP_HEIGHT} showTiles={false} isRouteOpen />
+      <MapArea minHeight={MIN_MAP_HEIGHT}>
+        {(height) => (
+          <RouteMap course={course} route={route} height={height} showTiles={false} isRouteOpen />
+        )}
+      </MapArea>
     );
   }
   return (
@@ -42,5 +47,5 @@ export const LiveRoute = memo(function LiveRoute({ raceId, route }: LiveRoutePro
 });
 
 const styles = StyleSheet.create({
-  emptyMap: { height: MAP_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  emptyMap: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
 });

@@ -14,7 +14,6 @@ import { StyleSheet, View } from 'react-native';
 import { useClockValue } from '../../hooks/useClockValue';
 import { getShownMovingSeconds } from '../../services/recording/liveMetrics';
 import type { OpenRun } from '../../services/tracking/types';
-import { space } from '../../theme';
 import { Metric, Text } from '../ui';
 
 /** Sampled once a second, the timer would sometimes skip a digit. */

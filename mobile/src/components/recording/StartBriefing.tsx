@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MapArea } from './MapArea';
 import { useCourse } from './useCourse';
 import { radius, space, useColors } from '../../theme';
 import { RouteMap } from '../map/RouteMap';
 import { Card, Icon, type IconName, Text } from '../ui';
 
-const MAP_HEIGHT = 240;
+const MIN_MAP_HEIGHT = 200;
 const EMBLEM_SIZE = 96;
 
 function Tip({ icon, text }: { icon: IconName; text: string }): ReactNode {
@@ -29,7 +30,7 @@ function FreeRunHero(): ReactNode {
         <Icon name="stopwatch-outline" size={52} color="primaryText" />
       </View>
       <Text variant="title" align="center">
-        {t('run.start.ready')}
+        {t('run.start.freeRunHeadline')}
       </Text>
     </View>
   );
@@ -41,7 +42,13 @@ export function StartBriefing({ race }: { race: Race | null }): ReactNode {
   const course = useCourse(race);
   return (
     <>
-      {course ? <RouteMap course={course} height={MAP_HEIGHT} /> : <FreeRunHero />}
+      {course ? (
+        <MapArea minHeight={MIN_MAP_HEIGHT}>
+          {(height) => <RouteMap course={course} height={height} />}
+        </MapArea>
+      ) : (
+        <FreeRunHero />
+      )}
       <Card>
         {race?.registration && (
           <Text variant="subheading">

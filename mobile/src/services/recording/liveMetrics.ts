@@ -18,6 +18,7 @@ export type GpsState = 'waiting' | 'good' | 'weak' | 'lost' | 'unused';
 
 export function getGpsState(run: OpenRun, deviceNowMs: number): GpsState {
   if (run.status !== 'recording') return 'unused';
+  if (run.isInterrupted) return 'lost';
   const point = getLastAcceptedPoint(run.tracking);
   if (point?.segment !== run.segments.length - 1) return 'waiting';
   const ageMs = deviceNowMs + run.clockOffsetMs - point.t;
@@ -42,8 +43,8 @@ export function getShownMovingSeconds(run: OpenRun, deviceNowMs: number): number
 }
 
 /**
- * The rest of the leg along the course, since on laps the checkpoint can be near and yet far ahead.
- * After a detour that is too short, so the straight line is the lower bound.
+ * Returns the rest of the leg along the course, which on laps exceeds the straight line. A detour makes
+ * that estimate too small, so the straight line is its lower bound.
  */
 export function getDistanceToNextCheckpointM(
   tracking: TrackingState,

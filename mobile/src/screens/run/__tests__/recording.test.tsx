@@ -1,6 +1,6 @@
 import { createLine, createStraightLine } from '@chipless/core/test/geometry';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, StatusBar } from 'react-native';
 
 import { getMetric, launchOnRunScreen, server } from '../../../../test';
 
@@ -57,6 +57,39 @@ describe('metrics', () => {
     expect(getMetric('Time')).toBe('0:11');
     expect(getRouteProps()).toBe(routeProps);
     expect(getTabProps()).toBe(tabProps);
+  });
+
+  test('nothing renders while locked, and the time is right on unlocking', async () => {
+    const phone = await launchWithShortRun();
+    await phone.lockScreen();
+    await phone.moveAlongLine(createLine([0, 40], [0, 80]));
+    await phone.advanceSeconds(40);
+    expect(getMetric('Time')).toBe('0:10');
+
+    await phone.unlockScreen();
+
+    expect(getMetric('Time')).toBe('1:00');
+  });
+
+  test('the time is right on unlocking when no fix arrived while locked', async () => {
+    const phone = await launchWithShortRun();
+    await phone.lockScreen();
+    await phone.advanceSeconds(50);
+
+    await phone.unlockScreen();
+
+    expect(getMetric('Time')).toBe('1:00');
+  });
+
+  test('makes the status bar light over the dark panel', async () => {
+    await launchRecording();
+
+    const statusBars = screen.UNSAFE_getAllByType(StatusBar);
+
+    expect(statusBars.map(({ props }) => props.barStyle)).toEqual([
+      'dark-content',
+      'light-content',
+    ]);
   });
 
   test('warns while storage fails', async () => {
@@ -206,6 +239,21 @@ describe('returning to a run', () => {
     expect(getMetric('Time')).toBe('1:00');
   });
 
+  test('offers Retry in place of Start while the open run cannot be read', async () => {
+    const phone = await launchRecording();
+    const readKeys = jest.spyOn(phone.storage, 'readKeys').mockImplementation(() => {
+      throw new Error('Storage read failed');
+    });
+    await phone.relaunchApp();
+    await phone.openScreen('Run');
+    expect(screen.queryByLabelText('Start')).toBeNull();
+
+    readKeys.mockRestore();
+    await phone.press('Retry');
+
+    expect(screen.getByText('Recording')).toBeOnTheScreen();
+  });
+
   test('an interrupted run shows its time at the last point', async () => {
     await launchInterrupted();
 
@@ -230,5 +278,15 @@ describe('returning to a run', () => {
 
     expect(phone.getScreenName()).toBe('RunSummary');
     expect(getMetric('Time')).toBe('0:10');
+  });
+
+  test('a run that ends by itself after 48 h opens its summary', async () => {
+    const phone = await launchWithShortRun();
+
+    await phone.lockScreen();
+    await phone.advanceSeconds(49 * 3600);
+    await phone.unlockScreen();
+
+    expect(phone.getScreenName()).toBe('RunSummary');
   });
 });
