@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.chipless';
 const BRAND_BACKGROUND = '#0A1A14';
@@ -27,7 +28,12 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   extra: { apiUrl: getApiUrl(), mapboxToken: process.env.CHIPLESS_MAPBOX_TOKEN },
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    // Plain HTTP is allowed only on the local network, for the dev server.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {
@@ -97,4 +103,9 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-task-manager always adds the "fetch" background mode, which the app does not use.
+export default withInfoPlist(config, (plistConfig) => {
+  const backgroundModes = plistConfig.modResults.UIBackgroundModes as string[];
+  plistConfig.modResults.UIBackgroundModes = backgroundModes.filter((mode) => mode !== 'fetch');
+  return plistConfig;
+});
