@@ -1,10 +1,6 @@
 import type { FilePicker, SharingGateway } from '@chipless/mobile/src/services/device/files';
-import type { StickerGateway } from '@chipless/mobile/src/services/device/sticker';
-import html2canvas from 'html2canvas';
 
-const STICKER_FILE_NAME = 'chipless-sticker.png';
-
-function downloadFile(url: string, name: string): void {
+export function downloadFile(url: string, name: string): void {
   Object.assign(document.createElement('a'), { href: url, download: name }).click();
 }
 
@@ -33,21 +29,4 @@ export const sharing: SharingGateway = {
   async shareFile({ name, mimeType, bytes }) {
     downloadFile(URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType })), name);
   },
-};
-
-export const sticker: StickerGateway = {
-  async capturePng(view) {
-    // In react-native-web, a view's ref is its DOM element.
-    const canvas = await html2canvas(view as unknown as HTMLElement, {
-      backgroundColor: null,
-      scale: 3,
-      logging: false,
-    });
-    return canvas.toDataURL();
-  },
-  async saveToPhotos(uri) {
-    downloadFile(uri, STICKER_FILE_NAME);
-    return 'saved';
-  },
-  sharePng: async (uri) => downloadFile(uri, STICKER_FILE_NAME),
 };

@@ -1,2 +1,3 @@
 export { DateTimePicker } from './DateTimePicker';
-export { filePicker, sharing, sticker } from './files';
+export { filePicker, sharing } from './files';
+export { sticker } from './sticker';
