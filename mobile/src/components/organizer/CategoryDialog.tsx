@@ -9,9 +9,8 @@ import {
   getCategoryValues,
 } from '../../services/organizer/categoryForm';
 import { space } from '../../theme';
-import { FormDialog } from '../form/FormDialog';
 import { useForm } from '../form/useForm';
-import { ChoiceGroup, Input } from '../ui';
+import { ChoiceGroup, FormDialog, Input } from '../ui';
 
 interface CategoryDialogProps {
   categories: Category[];

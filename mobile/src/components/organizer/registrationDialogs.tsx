@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../hooks/useSession';
 import { bibFormSchema } from '../../services/organizer/bibForm';
-import { FormDialog } from '../form/FormDialog';
 import { useForm } from '../form/useForm';
-import { ConfirmDialog, Input } from '../ui';
+import { ConfirmDialog, FormDialog, Input } from '../ui';
 
 /** Each dialog makes one change on the server and passes the reply to `onChanged`, which closes it. */
 interface RegistrationDialogProps {

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../hooks/useServices';
 import { useAccount } from '../../hooks/useSession';
-import { FormDialog } from '../form/FormDialog';
 import { useForm } from '../form/useForm';
-import { Input } from '../ui';
+import { FormDialog, Input } from '../ui';
 
 interface PasswordDialogProps {
   title: string;

@@ -1,11 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Button } from './Button';
-import { Dialog } from './Dialog';
-import { ErrorNotice } from './ErrorNotice';
+import { FormDialog } from './FormDialog';
 import { Text } from './Text';
-import { useAction } from '../../hooks/useAction';
 
 interface ConfirmDialogProps {
   title: string;
@@ -25,33 +21,20 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
 }: ConfirmDialogProps): ReactNode {
-  const { t } = useTranslation();
-  const confirmation = useAction(async () => {
+  async function confirmAndClose(): Promise<void> {
     await onConfirm();
     onClose();
-  });
-
-  // A confirmed operation cannot be cancelled, and closing the dialog would hide its failure.
-  function cancelDialog(): void {
-    if (!confirmation.isPending) onClose();
   }
 
   return (
-    <Dialog title={title} onClose={cancelDialog}>
+    <FormDialog
+      title={title}
+      submitLabel={confirmLabel}
+      submitVariant={confirmVariant}
+      onSubmit={confirmAndClose}
+      onClose={onClose}
+    >
       <Text color="secondaryText">{message}</Text>
-      <ErrorNotice error={confirmation.error} />
-      <Button
-        label={confirmLabel}
-        variant={confirmVariant}
-        isBusy={confirmation.isPending}
-        onPress={confirmation.execute}
-      />
-      <Button
-        label={t('common.cancel')}
-        variant="text"
-        isDisabled={confirmation.isPending}
-        onPress={cancelDialog}
-      />
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -8,6 +8,7 @@ export * from './Dialog';
 export * from './EmptyState';
 export * from './ErrorNotice';
 export * from './Field';
+export * from './FormDialog';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconCircle';

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { ErrorNotice } from './ErrorNotice';
 import { useAction } from '../../hooks/useAction';
-import { Button, Dialog, ErrorNotice } from '../ui';
 
 interface FormDialogProps {
   title: string;
@@ -24,8 +26,14 @@ export function FormDialog({
 }: FormDialogProps): ReactNode {
   const { t } = useTranslation();
   const submission = useAction(onSubmit);
+
+  // A submitted operation cannot be cancelled, and closing the dialog would hide its failure.
+  function cancelDialog(): void {
+    if (!submission.isPending) onClose();
+  }
+
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={title} onClose={cancelDialog}>
       {children}
       <ErrorNotice error={submission.error} />
       <Button
@@ -34,7 +42,12 @@ export function FormDialog({
         isBusy={submission.isPending}
         onPress={submission.execute}
       />
-      <Button label={t('common.cancel')} variant="text" onPress={onClose} />
+      <Button
+        label={t('common.cancel')}
+        variant="text"
+        isDisabled={submission.isPending}
+        onPress={cancelDialog}
+      />
     </Dialog>
   );
 }
