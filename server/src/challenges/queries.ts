@@ -76,7 +76,7 @@ export async function insertChallengeEntry(
 ): Promise<void> {
   await db.query(
     `INSERT INTO challenge_entries (user_id, challenge_id)
-     SELECT id, $2 FROM users WHERE id = $1 FOR KEY SHARE
+     SELECT id, $2 FROM users WHERE id = $1 FOR SHARE
      ON CONFLICT DO NOTHING`,
     [userId, challengeId],
   );

@@ -10,7 +10,7 @@ const REDACTED_DQ_REASON = 'Reason deleted with the account';
 /** Returns the user's e-mail address, or null when a concurrent request deleted the account. */
 async function lockOptionalUser(client: PoolClient, userId: string): Promise<string | null> {
   const { rows } = await client.query<{ email: string }>(
-    'SELECT email FROM users WHERE id = $1 FOR UPDATE',
+    'SELECT email FROM users WHERE id = $1 FOR NO KEY UPDATE',
     [userId],
   );
   return rows[0]?.email ?? null;

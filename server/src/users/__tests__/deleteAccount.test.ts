@@ -1,6 +1,6 @@
 import { MS_PER_DAY, MS_PER_MINUTE, type Race } from '@chipless/core';
 import { createStraightLine } from '@chipless/core/test/geometry';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { createChallenge, joinChallenge } from '../../../test/challenges';
 import { findTablesContaining } from '../../../test/findTablesContaining';
@@ -11,7 +11,9 @@ import { setUpTestServer } from '../../../test/setUpTestServer';
 import { requestCode } from '../../../test/signIn';
 import { INITIAL_NOW_MS } from '../../../test/testServer';
 import { createTestUser, type TestUser } from '../../../test/users';
+import { runTransaction } from '../../db/runTransaction';
 
+const LOCK_WAIT_TIMEOUT_MS = 10_000;
 const UPCOMING_WINDOW = {
   startWindowFrom: new Date(INITIAL_NOW_MS + MS_PER_DAY).toISOString(),
   startWindowTo: new Date(INITIAL_NOW_MS + 2 * MS_PER_DAY).toISOString(),
@@ -47,6 +49,15 @@ async function createRaceWithFinisher() {
 
 async function getRankingEntries(race: Race) {
   return (await server.anonymous.get(`/races/${race.publicSlug}/ranking`)).body.entries;
+}
+
+function waitForBlockedQuery() {
+  return vi.waitUntil(async () => {
+    const { rowCount } = await server.pool.query(
+      "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+    );
+    return rowCount === 1;
+  }, LOCK_WAIT_TIMEOUT_MS);
 }
 
 describe("deleting a runner's account", () => {
@@ -182,5 +193,20 @@ describe("deleting an organizer's account", () => {
     const counts = await countConcurrentStatuses(3, (index) => organizers[index]!.delete('/me'));
 
     expect(counts).toEqual({ 204: 3 });
+  });
+
+  test('does not deadlock with a transaction that updates their race twice', async () => {
+    const organizer = await createOrganizer();
+    const { id } = await createDraftRace(organizer);
+
+    const { deletion } = await runTransaction(server.pool, async (client) => {
+      await client.query('UPDATE races SET capacity = 1 WHERE id = $1', [id]);
+      const deletion = organizer.delete('/me');
+      await waitForBlockedQuery();
+      await client.query('UPDATE races SET capacity = 2 WHERE id = $1', [id]);
+      return { deletion };
+    });
+
+    expect((await deletion).status).toBe(204);
   });
 });
