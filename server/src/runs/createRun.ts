@@ -7,8 +7,8 @@ import {
 import type { PoolClient } from 'pg';
 
 import { saveAttempt } from './attempts';
-import { lockRaceKey, selectEligibility, selectOptionalTimedRace } from './queries/races';
-import { hasOtherRunWithSourceId, insertRun, lockUserKey } from './queries/runs';
+import { lockRaceShared, selectEligibility, selectOptionalTimedRace } from './queries/races';
+import { hasOtherRunWithSourceId, insertRun, lockUserShared } from './queries/runs';
 import type { RunKey, TimedRace } from './types';
 import type { AppContext } from '../context';
 import { runTransaction } from '../db/runTransaction';
@@ -20,7 +20,7 @@ async function findEligibleRace(
   raceId: string | null,
 ): Promise<TimedRace | null> {
   if (raceId === null) return null;
-  await lockRaceKey(client, raceId);
+  await lockRaceShared(client, raceId);
   const isEligible = (await selectEligibility(client, key, raceId)) === 'eligible';
   return isEligible ? selectOptionalTimedRace(client, raceId) : null;
 }
@@ -40,7 +40,7 @@ export async function createRun(
   const { sourceId = null, distanceM = null } = isImport ? request : {};
 
   await runTransaction(pool, async (client) => {
-    if (!(await lockUserKey(client, userId))) throw createUnauthorizedError();
+    if (!(await lockUserShared(client, userId))) throw createUnauthorizedError();
     const race = await findEligibleRace(client, key, request.raceId);
     const isInserted = await insertRun(client, {
       ...key,

@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-
 import {
   createTrackingState,
   type Fix,
@@ -16,14 +14,11 @@ import type { PoolClient } from 'pg';
 import {
   deletePointsAfter,
   insertPoints,
+  readPointChunks,
   selectNeighborTimes,
-  selectPoints,
 } from './queries/points';
 import { assertDurationWithinLimit } from './segments';
 import type { TrackedRun } from './types';
-
-/** A replay yields to the event loop after this many points, so that other requests proceed. */
-const REPLAY_CHUNK_POINT_COUNT = 500;
 
 interface PointLogUpdate {
   state: TrackingState;
@@ -38,12 +33,9 @@ export async function replayPointLog(
   runId: string,
   context: TrackingContext,
 ): Promise<TrackingState> {
-  const points = await selectPoints(client, runId);
   let state = createTrackingState();
-  for (let index = 0; index < points.length; index += REPLAY_CHUNK_POINT_COUNT) {
-    const chunk = points.slice(index, index + REPLAY_CHUNK_POINT_COUNT);
-    state = reduceTrackPoints(state, chunk, context);
-    await setImmediate();
+  for await (const points of readPointChunks(client, runId)) {
+    state = reduceTrackPoints(state, points, context);
   }
   return state;
 }
@@ -52,6 +44,7 @@ export async function loadTrackingState(
   client: PoolClient,
   { id, cachedState, segments, race }: TrackedRun,
 ): Promise<TrackingState> {
+  if (segments.length === 0) return createTrackingState();
   return cachedState ?? replayPointLog(client, id, { segments, plan: race?.plan ?? null });
 }
 

@@ -1,6 +1,7 @@
 import {
   createRoute,
   finishTracking,
+  getLastAcceptedPoint,
   getMovingMs,
   getRunOutcome,
   getRunTotals,
@@ -13,12 +14,15 @@ import {
 import type { PoolClient } from 'pg';
 
 import { saveAttempt } from './attempts';
-import { selectPoints } from './queries/points';
+import { selectSampledPoints } from './queries/points';
 import { lockRegistration, selectEligibility } from './queries/races';
 import { detachResult, replacePassages } from './queries/results';
 import { deleteTrack, updateRun } from './queries/runs';
 import { closeSegments, getRecordedInterval } from './segments';
 import type { TimedRace, TrackedRun } from './types';
+
+/** About four hours of points. `createRoute` blocks the event loop, so a longer log is sampled. */
+const MAX_ROUTE_SOURCE_POINT_COUNT = 15_000;
 
 export async function saveOpenRun(
   client: PoolClient,
@@ -56,8 +60,10 @@ export async function saveEndedRun(
   run: TrackedRun,
   state: TrackingState,
 ): Promise<void> {
-  const route = createRoute(await selectPoints(client, run.id));
-  const isImportWithoutRoute = run.source === 'health_import' && route.length === 0;
+  const route = createRoute(
+    await selectSampledPoints(client, run.id, MAX_ROUTE_SOURCE_POINT_COUNT),
+  );
+  const isImportWithoutRoute = run.source === 'health_import' && !getLastAcceptedPoint(state);
   const race = isImportWithoutRoute ? null : await confirmRace(client, run);
 
   const segments = closeSegments(run.segments, state.lastPointT);

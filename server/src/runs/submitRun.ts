@@ -4,7 +4,7 @@ import type { Pool, PoolClient } from 'pg';
 import { replayPointLog } from './pointLog';
 import {
   type Eligibility,
-  lockRaceKey,
+  lockRaceShared,
   lockRegistration,
   selectEligibility,
   selectOptionalTimedRace,
@@ -40,7 +40,7 @@ async function requireEligibleRace(
 /** Judges an ended run against the race. A run that another race rejected moves to this one. */
 export async function submitRun(pool: Pool, key: RunKey, raceId: string): Promise<void> {
   await runTransaction(pool, async (client) => {
-    await lockRaceKey(client, raceId);
+    await lockRaceShared(client, raceId);
     const current = await lockOptionalRun(client, key);
     if (!current) throw createNotFoundError('Run');
     if (!current.hasEnded) throw new HttpError(409, 'run_not_finished', 'Finish the run first');

@@ -1,4 +1,4 @@
-import { MAX_RUN_DURATION_MS, TRACK_RETENTION_MS } from '@chipless/core';
+import { MAX_RUN_DURATION_MS, measureLine, TRACK_RETENTION_MS } from '@chipless/core';
 import { createFixesAlongLine } from '@chipless/core/test/fixes';
 import { createLapLine, createStraightLine } from '@chipless/core/test/geometry';
 import fc from 'fast-check';
@@ -42,6 +42,14 @@ describe('uploading in order', () => {
     const { route } = await run.finishRun(segments);
 
     expect(route.map((line) => line.length)).toEqual([101, 101]);
+  });
+
+  test('draws the route of a long run from its first point to its last', async () => {
+    const line = createStraightLine(15_001);
+
+    const { route } = await uploadRun(runner, { ...STRAIGHT_RUN, line, speedMps: 1 });
+
+    expect(measureLine(route.flat()).lengthM).toBeCloseTo(15_001, 0);
   });
 
   test('stores no point from a pause', async () => {

@@ -2,6 +2,7 @@ import type { TrackPoint } from '@chipless/core';
 import type { PoolClient } from 'pg';
 
 const POINT_COLUMNS = 't, lat, lng, accuracy_m AS "accuracyM", segment';
+const CHUNK_POINT_COUNT = 500;
 
 export async function insertPoints(
   client: PoolClient,
@@ -9,13 +10,14 @@ export async function insertPoints(
   points: TrackPoint[],
 ): Promise<void> {
   if (points.length === 0) return;
-  await client.query(
-    `INSERT INTO track_points (run_id, t, lat, lng, accuracy_m, segment)
+  await client.query({
+    name: 'insertPoints',
+    text: `INSERT INTO track_points (run_id, t, lat, lng, accuracy_m, segment)
      SELECT $1, t, lat, lng, "accuracyM", segment
      FROM json_to_recordset($2)
        AS points (t bigint, lat float8, lng float8, "accuracyM" float8, segment integer)`,
-    [runId, JSON.stringify(points)],
-  );
+    values: [runId, JSON.stringify(points)],
+  });
 }
 
 interface PointWithNeighbors {
@@ -42,10 +44,39 @@ export async function selectNeighborTimes(
   return rows;
 }
 
-export async function selectPoints(client: PoolClient, runId: string): Promise<TrackPoint[]> {
-  const { rows } = await client.query<TrackPoint>(
-    `SELECT ${POINT_COLUMNS} FROM track_points WHERE run_id = $1 ORDER BY t`,
+/** Yields the whole log in time order. Other requests proceed while each chunk is fetched. */
+export async function* readPointChunks(
+  client: PoolClient,
+  runId: string,
+): AsyncGenerator<TrackPoint[]> {
+  await client.query(
+    `DECLARE point_log CURSOR FOR
+     SELECT ${POINT_COLUMNS} FROM track_points WHERE run_id = $1 ORDER BY t`,
     [runId],
+  );
+  let rows: TrackPoint[];
+  do {
+    ({ rows } = await client.query<TrackPoint>(`FETCH ${CHUNK_POINT_COUNT} FROM point_log`));
+    yield rows;
+  } while (rows.length === CHUNK_POINT_COUNT);
+  await client.query('CLOSE point_log');
+}
+
+/** Returns the whole log if it is shorter than `maxRowCount`, or else every nth point and the last. */
+export async function selectSampledPoints(
+  client: PoolClient,
+  runId: string,
+  maxRowCount: number,
+): Promise<TrackPoint[]> {
+  const { rows } = await client.query<TrackPoint>(
+    `SELECT ${POINT_COLUMNS}
+     FROM (
+       SELECT *, row_number() OVER (ORDER BY t) - 1 AS point_index, count(*) OVER () AS point_count
+       FROM track_points WHERE run_id = $1
+     ) AS points
+     WHERE point_index % (point_count / $2 + 1) = 0 OR point_index = point_count - 1
+     ORDER BY t`,
+    [runId, maxRowCount],
   );
   return rows;
 }

@@ -26,9 +26,9 @@ export async function selectOptionalTimedRace(
   return rows[0]?.race ?? null;
 }
 
-/** Takes the lock that setting `runs.race_id` needs, so that it can precede the run's lock. */
-export async function lockRaceKey(client: PoolClient, raceId: string): Promise<void> {
-  await client.query('SELECT 1 FROM races WHERE id = $1 FOR KEY SHARE', [raceId]);
+/** Keeps the race from being deleted while a run is linked to it. */
+export async function lockRaceShared(client: PoolClient, raceId: string): Promise<void> {
+  await client.query('SELECT 1 FROM races WHERE id = $1 FOR SHARE', [raceId]);
 }
 
 /** Makes a runner's attempts at one race end one at a time. */

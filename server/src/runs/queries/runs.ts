@@ -13,8 +13,8 @@ import type { RunKey, TrackedRun } from '../types';
 import { SELECT_TIMED_RACES } from './races';
 
 /** Makes an account deletion wait. Returns false when the account is already deleted. */
-export async function lockUserKey(client: PoolClient, userId: string): Promise<boolean> {
-  const result = await client.query('SELECT 1 FROM users WHERE id = $1 FOR KEY SHARE', [userId]);
+export async function lockUserShared(client: PoolClient, userId: string): Promise<boolean> {
+  const result = await client.query('SELECT 1 FROM users WHERE id = $1 FOR SHARE', [userId]);
   return result.rowCount === 1;
 }
 
@@ -90,13 +90,16 @@ export async function lockOptionalRun(
 /**
  * Returns null when the run does not exist or its track is purged. The track is locked too,
  * because after waiting for a lock PostgreSQL reads again only the rows that it locks.
+ *
+ * Each statement of a point batch has a `name`, so that a connection plans it only once.
  */
 export async function lockOptionalTrackedRun(
   client: PoolClient,
   { id, userId }: RunKey,
 ): Promise<TrackedRun | null> {
-  const { rows } = await client.query<TrackedRun>(
-    `SELECT runs.id, runs.user_id AS "userId", runs.source, runs.segments,
+  const { rows } = await client.query<TrackedRun>({
+    name: 'lockOptionalTrackedRun',
+    text: `SELECT runs.id, runs.user_id AS "userId", runs.source, runs.segments,
        runs.ended_at IS NOT NULL AS "hasEnded", runs.imported_distance_m AS "importedDistanceM",
        (${SELECT_TIMED_RACES} AND races.id = runs.race_id) AS race,
        tracks.tracking_state AS "cachedState", tracks.created_at AS "trackCreatedAt",
@@ -104,8 +107,8 @@ export async function lockOptionalTrackedRun(
      FROM runs JOIN tracks ON tracks.run_id = runs.id
      WHERE runs.id = $1 AND runs.user_id = $2
      FOR NO KEY UPDATE OF runs, tracks`,
-    [id, userId],
-  );
+    values: [id, userId],
+  });
   return rows[0] ?? null;
 }
 
@@ -126,8 +129,9 @@ export async function updateRun(
   runId: string,
   { totals, ending, ...run }: RunUpdate,
 ): Promise<void> {
-  await client.query(
-    `WITH updated_track AS (
+  await client.query({
+    name: 'updateRun',
+    text: `WITH updated_track AS (
        UPDATE tracks
        SET tracking_state = $2, route = $3,
          purge_at = CASE WHEN is_deletion_requested THEN purge_at ELSE $4 END
@@ -138,7 +142,7 @@ export async function updateRun(
        moving_seconds = $9, distance_m = $10, avg_pace_sec_per_km = $11, ended_at = $12,
        splits = $13, race_result = $14, rejection_reasons = $15, missing_checkpoint_orders = $16
      WHERE id = $1`,
-    [
+    values: [
       runId,
       run.state,
       ending && JSON.stringify(ending.route),
@@ -156,7 +160,7 @@ export async function updateRun(
       ending?.outcome.rejectionReasons ?? [],
       ending?.outcome.missingCheckpointOrders ?? [],
     ],
-  );
+  });
 }
 
 export async function deleteRunRow(client: PoolClient, runId: string): Promise<void> {
