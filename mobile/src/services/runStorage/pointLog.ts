@@ -21,7 +21,8 @@ interface LogSlice {
   points: TrackPoint[];
   /** The index in the log that follows `points`. */
   endIndex: number;
-  hasMorePoints: boolean;
+  /** The slice stopped at `maxPointCount`, so the log may go on. */
+  isTruncated: boolean;
 }
 
 export function createLogTail(chunkIndex: number = 0): LogTail {
@@ -59,28 +60,35 @@ export async function appendPoints(
   return tail;
 }
 
+async function isLogTail(
+  storage: KeyValueStorage,
+  chunkIndex: number,
+  tuples: PointTuple[],
+): Promise<boolean> {
+  if (tuples.length > 0) return tuples.length < CHUNK_POINT_COUNT;
+  // iOS forgets a key whose file it once failed to read, and that must not hide the later chunks.
+  const chunkKeys = await createScopedStorage(storage, CHUNK_KEY_PREFIX).getAllKeys();
+  return chunkKeys.every((key) => Number(key) <= chunkIndex);
+}
+
 /** Reads from `startIndex` on. `maxPointCount` must be at least `CHUNK_POINT_COUNT`. */
 export async function readPoints(
   storage: KeyValueStorage,
   startIndex: number = 0,
   maxPointCount: number = Infinity,
 ): Promise<LogSlice> {
-  // The keys are listed, so that a chunk that the OS has lost does not hide the later ones.
-  const chunkIndexes = (await createScopedStorage(storage, CHUNK_KEY_PREFIX).getAllKeys())
-    .map(Number)
-    .filter((chunkIndex) => (chunkIndex + 1) * CHUNK_POINT_COUNT > startIndex)
-    .sort((first, second) => first - second);
-  const maxChunkCount = Math.floor(maxPointCount / CHUNK_POINT_COUNT);
-
   const points: TrackPoint[] = [];
   let endIndex = startIndex;
-  for (const chunkIndex of chunkIndexes.slice(0, maxChunkCount)) {
+  while (points.length + CHUNK_POINT_COUNT <= maxPointCount) {
+    const chunkIndex = Math.floor(endIndex / CHUNK_POINT_COUNT);
     const tuples = await readChunk(storage, chunkIndex);
-    const skipCount = Math.max(0, startIndex - chunkIndex * CHUNK_POINT_COUNT);
-    points.push(...decodePoints(tuples).slice(skipCount));
-    endIndex = getEndIndex({ chunkIndex, tuples });
+    points.push(...decodePoints(tuples).slice(endIndex % CHUNK_POINT_COUNT));
+    if (await isLogTail(storage, chunkIndex, tuples)) {
+      return { points, endIndex: getEndIndex({ chunkIndex, tuples }), isTruncated: false };
+    }
+    endIndex = (chunkIndex + 1) * CHUNK_POINT_COUNT;
   }
-  return { points, endIndex, hasMorePoints: chunkIndexes.length > maxChunkCount };
+  return { points, endIndex, isTruncated: true };
 }
 
 /** `endIndex` is that of a slice that reaches the end of the log. */

@@ -10,7 +10,7 @@ const RUNS_KEY_PREFIX = 'runs/v1/';
 const RECORD_KEY = 'record';
 const DELETION_KEY = 'deletion';
 
-export interface StoredRuns {
+interface StoredRuns {
   /** Oldest first, without deleted runs. */
   records: RunRecord[];
   deletedRunIds: string[];

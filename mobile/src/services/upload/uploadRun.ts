@@ -57,7 +57,7 @@ async function uploadPoints(
     await api.uploadPoints(runId, { segments, points: slice.points }, createSignal());
     progress = { ...progress, nextPointIndex: slice.endIndex, segmentBoundCount };
     await writeUploadProgress(storage, progress);
-    hasMorePoints = slice.hasMorePoints;
+    hasMorePoints = slice.isTruncated;
   }
 }
 

@@ -1,3 +1,5 @@
+import { setImmediate as waitForMacrotask } from 'node:timers/promises';
+
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '@chipless/core';
 
 import {
@@ -13,6 +15,7 @@ import {
   toSecond,
 } from './scenarios';
 import { type Phone, setTime } from '../../../../test';
+import { os } from '../../../../test/os';
 
 async function finishAndListPointSeconds(phone: Phone) {
   await phone.finishRun();
@@ -41,6 +44,22 @@ describe('batches', () => {
     await phone.finishRun();
 
     expect(listSentPointSeconds(phone)).toEqual(listSeconds(0, 20));
+  });
+
+  test('loses no fix that arrives while an earlier one is being written', async () => {
+    const phone = await startFreeRun();
+    await phone.advanceSeconds(5);
+    const laterFixes = createFixes(1, 5);
+    const writeItem = phone.storage.writeItem.bind(phone.storage);
+    jest.spyOn(phone.storage, 'writeItem').mockImplementation(async (key, value) => {
+      if (laterFixes.length > 0) phone.gps.deliverFixes(laterFixes.splice(0, 1));
+      await os.process.trackOperation(waitForMacrotask());
+      writeItem(key, value);
+    });
+
+    await phone.deliverFixes([createFix(0)]);
+
+    expect(await finishAndListPointSeconds(phone)).toEqual(listSeconds(0, 5));
   });
 
   test('assigns a batch that spans Pause and Resume by timestamp', async () => {
