@@ -76,7 +76,7 @@ export async function insertOptionalRace(
   const { rows } = await client.query<{ id: string }>(
     `INSERT INTO races
        (organizer_id, name, start_window_from, start_window_to, time_zone, capacity, distance_m)
-     SELECT id, $2, $3, $4, $5, $6, $7 FROM users WHERE id = $1 FOR KEY SHARE
+     SELECT id, $2, $3, $4, $5, $6, $7 FROM users WHERE id = $1 FOR SHARE
      RETURNING id`,
     [
       organizerId,
