@@ -28,9 +28,9 @@ export async function startProductionServer({
   env,
 }: ProductionServerOptions): Promise<ProductionServer> {
   const smtpServer = await startSmtpServer();
-  const command = rootPackage.scripts.start.split(' ');
-  const nodeArguments = command.slice(command.indexOf('node') + 1);
-  const child = spawn(process.execPath, nodeArguments, {
+  // The script uses `exec`, so the server takes over the shell's process id.
+  const child = spawn(rootPackage.scripts.start, {
+    shell: true,
     cwd: new URL('../..', import.meta.url),
     env: {
       ...process.env,
