@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIssueSettings } from './useIssueSettings';
-import { getLastActivityMs } from '../../services/recording/liveMetrics';
 import type { OpenRun } from '../../services/tracking/types';
 import { ErrorNotice, Notice } from '../ui';
 
@@ -17,7 +16,7 @@ export function RecordingAlerts({ run }: { run: OpenRun }): ReactNode {
       {run.isInterrupted && (
         <Notice
           tone="warning"
-          title={t('run.interrupted.title', { time: formatDateTime(getLastActivityMs(run)) })}
+          title={t('run.interrupted.title', { time: formatDateTime(run.lastActivityT) })}
           message={
             run.race ? t('run.interrupted.raceMessage') : t('run.interrupted.freeRunMessage')
           }

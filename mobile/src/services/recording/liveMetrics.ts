@@ -32,13 +32,9 @@ export function getLastTransitionMs({ segments }: OpenRun): number {
   return segment?.endedAt ?? segment?.startedAt ?? 0;
 }
 
-export function getLastActivityMs(run: OpenRun): number {
-  return Math.max(getLastTransitionMs(run), run.tracking.lastPointT ?? 0);
-}
-
 /** An interrupted run shows its time at the last point, until the runner decides what the gap is. */
 export function getShownMovingSeconds(run: OpenRun, deviceNowMs: number): number {
-  const untilMs = run.isInterrupted ? getLastActivityMs(run) : deviceNowMs + run.clockOffsetMs;
+  const untilMs = run.isInterrupted ? run.lastActivityT : deviceNowMs + run.clockOffsetMs;
   return Math.floor(getMovingMs(run.segments, untilMs) / MS_PER_SECOND);
 }
 

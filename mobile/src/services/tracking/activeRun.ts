@@ -1,4 +1,5 @@
 import { createRunClock, type RunClock } from './runClock';
+import { getLastActivityT } from './runLifecycle';
 import { createTrack, readTrack, type Track } from './track';
 import type { OpenRun } from './types';
 import type { RunRecord } from '../runStorage/runRecord';
@@ -67,6 +68,7 @@ export function toOpenRun(run: ActiveRun, hasStorageFailure: boolean): OpenRun {
     status,
     segments,
     clockOffsetMs: clockOffsets.deviceMs,
+    lastActivityT: getLastActivityT(run),
     tracking: run.track.tracking,
     route: run.track.route.lines,
     isInterrupted: run.interruption !== null,

@@ -35,6 +35,8 @@ export interface OpenRun {
   segments: Segment[];
   /** Add this to `Date.now()` to get the run's time. It is 0 unless the device clock stepped back. */
   clockOffsetMs: number;
+  /** The time of the last point, Start, Resume or Continue. */
+  lastActivityT: number;
   tracking: TrackingState;
   /** A bounded outline of the track, one line for each segment. Its identity changes only with it. */
   route: LinePosition[][];

@@ -87,6 +87,21 @@ describe('progress', () => {
     expect(getMetric('Race time')).toBe('3:45');
   });
 
+  test('a race that is interrupted again shows its time at Continue', async () => {
+    const { phone } = await launchRacing();
+    await phone.killProcess();
+    await phone.advanceSeconds(900);
+    await phone.relaunchApp();
+    await phone.press('Continue');
+
+    await phone.killProcess();
+    await phone.advanceSeconds(900);
+    await phone.relaunchApp();
+
+    expect(screen.getByText('Interrupted')).toBeOnTheScreen();
+    expect(getMetric('Time')).toBe('15:00');
+  });
+
   test('the live position follows the ranking', async () => {
     const { phone, race } = await launchRacing();
     await moveLocked(phone, createStraightLine(320));
