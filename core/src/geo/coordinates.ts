@@ -28,11 +28,14 @@ export function getDistanceM(from: LatLng, to: LatLng): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+function getMetresPerLngDegree({ lat }: LatLng): number {
+  return METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+}
+
 /** Equirectangular projection of `position` around `origin`. */
 export function getVector(origin: LatLng, position: LatLng): Vector {
-  const metresPerLngDegree = METRES_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
   return {
-    eastM: wrapLongitude(position.lng - origin.lng) * metresPerLngDegree,
+    eastM: wrapLongitude(position.lng - origin.lng) * getMetresPerLngDegree(origin),
     northM: (position.lat - origin.lat) * METRES_PER_DEGREE,
   };
 }
@@ -50,6 +53,14 @@ export function interpolatePosition(from: LatLng, to: LatLng, fraction: number):
     lat: interpolateNumber(from.lat, to.lat, fraction),
     lng: wrapLongitude(from.lng + wrapLongitude(to.lng - from.lng) * fraction),
   };
+}
+
+/** Returns a test for the square around `center`, which costs far less than a distance. */
+export function createSquareTest(center: LatLng): (position: LatLng, halfSideM: number) => boolean {
+  const metresPerLngDegree = getMetresPerLngDegree(center);
+  return ({ lat, lng }, halfSideM) =>
+    Math.abs(lat - center.lat) * METRES_PER_DEGREE <= halfSideM &&
+    Math.abs(wrapLongitude(lng - center.lng)) * metresPerLngDegree <= halfSideM;
 }
 
 export interface ClosestApproach {

@@ -1,4 +1,4 @@
-import { getDistanceM, type LatLng } from '../geo';
+import { createSquareTest, getDistanceM, type LatLng } from '../geo';
 import { estimateFinishPassage, limitToEndOfRun } from './finishTiming';
 import {
   estimateCheckpointPassage,
@@ -103,11 +103,14 @@ export function advanceMatcher(
     fromM: checkpoints[Math.max(0, nextOrder - 1)]?.distanceFromStartM ?? 0,
     coveredM: step.coveredM - matcher.legStartM,
   };
+  const isWithinSquare = createSquareTest(step.to);
+  const stepM = getDistanceM(step.from, step.to);
 
   for (const checkpoint of checkpoints.slice(nextOrder, nextOrder + 1 + maxSkipCount)) {
     const { order } = checkpoint;
     const previous = matcher.approach?.order === order ? matcher.approach.estimate : null;
-    if (!previous && !isDue(checkpoint, leg)) continue;
+    const isNear = isWithinSquare(checkpoint, stepM + getOuterRadiusM(checkpoint));
+    if (!previous && !(isNear && isDue(checkpoint, leg))) continue;
 
     const isFinish = order === checkpoints.length - 1;
     const estimate = isFinish
