@@ -6,7 +6,8 @@ CREATE TABLE challenges (
   target_km double precision NOT NULL CHECK (target_km > 0),
   from_date date NOT NULL,
   to_date date NOT NULL,
-  CHECK (from_date <= to_date)
+  CHECK (from_date <= to_date),
+  UNIQUE (name, target_km, from_date, to_date)
 );
 CREATE INDEX ON challenges (to_date);
 

@@ -1,13 +1,17 @@
 import { z } from 'zod';
 
 import { createTextSchema, plainDateSchema } from './fields';
+import { MAX_CHALLENGE_TARGET_KM } from './limits';
 
-const TARGET_MESSAGE = 'Enter a target from 0.1 to 100000 km';
+const TARGET_MESSAGE = `Enter a target from 0.1 to ${MAX_CHALLENGE_TARGET_KM} km`;
 
 export const createChallengeSchema = z
   .object({
     name: createTextSchema(100, 'Enter a challenge name'),
-    targetKm: z.number(TARGET_MESSAGE).min(0.1, TARGET_MESSAGE).max(100_000, TARGET_MESSAGE),
+    targetKm: z
+      .number(TARGET_MESSAGE)
+      .min(0.1, TARGET_MESSAGE)
+      .max(MAX_CHALLENGE_TARGET_KM, TARGET_MESSAGE),
     from: plainDateSchema,
     to: plainDateSchema,
   })

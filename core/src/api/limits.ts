@@ -12,6 +12,8 @@ export const MAX_CHECKPOINT_COUNT = 500;
 export const MAX_RACE_CAPACITY = 50;
 export const MAX_CATEGORY_COUNT = 50;
 
+export const MAX_CHALLENGE_TARGET_KM = 10_000;
+
 export const MAX_BATCH_POINT_COUNT = 1000;
 export const MAX_SEGMENT_COUNT = 1000;
 export const MAX_RUN_DURATION_MS = 48 * MS_PER_HOUR;

@@ -5,8 +5,8 @@ const DECIMAL_PATTERN = /^(\d+\.?\d*|\.\d+)$/;
 /** "1,000" and "1.000" are each one thousand in some countries and one in others. */
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}\.\d{3}$/;
 
-/** Returns the text of a number field. A trailing zero keeps 1.609 from reading as 1609. */
-export function formatNumberText(value: number): string {
+/** A trailing zero keeps 1.609 from reading as 1609. */
+function formatUnambiguousText(value: number): string {
   const text = String(value);
   return AMBIGUOUS_PATTERN.test(text) ? `${text}0` : text;
 }
@@ -20,12 +20,21 @@ function normalizeNumberText(text: string): string {
     .replace(/\s+(?=\d{3}\b)/g, '');
 }
 
-/** Parses a number field. Other text becomes NaN, which the field's own schema then refuses. */
-export const numberTextSchema = z.string().transform((input, context) => {
-  const text = normalizeNumberText(input);
-  if (AMBIGUOUS_PATTERN.test(text)) {
-    const readings = `${text.replace('.', '')} or ${formatNumberText(Number(text))}`;
-    context.addIssue(`${input.trim()} can be read in two ways. Enter ${readings}`);
-  }
-  return DECIMAL_PATTERN.test(text) ? Number(text) : NaN;
-});
+/**
+ * Parses a number field. Other text becomes NaN, which the field's own schema then refuses. Three
+ * decimals, as in "42.195", are ambiguous unless reading them as thousands exceeds `maxValue`.
+ */
+export function createNumberTextSchema(maxValue: number): z.ZodType<number, string> {
+  return z.string().transform((input, context) => {
+    const text = normalizeNumberText(input);
+    const thousandsValue = Number(text.replace('.', ''));
+    if (AMBIGUOUS_PATTERN.test(text) && thousandsValue <= maxValue) {
+      const readings = `${thousandsValue} or ${formatUnambiguousText(Number(text))}`;
+      context.addIssue(`${input.trim()} can be read in two ways. Enter ${readings}`);
+    }
+    return DECIMAL_PATTERN.test(text) ? Number(text) : NaN;
+  });
+}
+
+/** For a field of whole numbers, where "1,000" must never become 1. */
+export const numberTextSchema = createNumberTextSchema(Infinity);

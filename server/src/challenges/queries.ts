@@ -13,12 +13,14 @@ export interface ListedChallengeRow extends ChallengeRow {
   isJoined: boolean;
 }
 
-export async function insertChallenge(
+/** Returns an identical challenge if one exists, so that a retry after a lost reply adds none. */
+export async function upsertChallenge(
   db: Queryable,
   { name, targetKm, from, to }: CreateChallengeRequest,
 ): Promise<ChallengeRow> {
   const result = await db.query<ChallengeRow>(
     `INSERT INTO challenges (name, target_km, from_date, to_date) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (name, target_km, from_date, to_date) DO UPDATE SET name = excluded.name
      RETURNING ${CHALLENGE_COLUMNS}`,
     [name, targetKm, from, to],
   );

@@ -10,12 +10,12 @@ import {
 import type { AppContext } from '../context';
 import {
   type ChallengeRow,
-  insertChallenge,
   insertChallengeEntry,
   type ListedChallengeRow,
   selectActiveChallenges,
   selectListedChallenges,
   selectOptionalChallenge,
+  upsertChallenge,
 } from './queries';
 import { selectEndedRuns } from './selectEndedRuns';
 import type { Queryable } from '../db/pool';
@@ -82,7 +82,7 @@ export async function createChallenge(
   if (hasEndedEverywhere(request, clock.getNowMs())) {
     throw new HttpError(400, 'invalid_request', 'The last day is in the past');
   }
-  return { ...(await insertChallenge(pool, request)), entry: null };
+  return { ...(await upsertChallenge(pool, request)), entry: null };
 }
 
 /** Runs from before the user joined count too. Joining twice changes nothing. */

@@ -1,8 +1,9 @@
 import {
   type Category,
+  createNumberTextSchema,
   createRaceSchema,
   DEFAULT_CHECKPOINT_SPACING_M,
-  formatNumberText,
+  MAX_COURSE_LENGTH_M,
   MAX_RACE_CAPACITY,
   numberTextSchema,
   type Race,
@@ -46,8 +47,8 @@ export function createDefaultValues(nowMs: number, timeZone: string): RaceFormVa
     timeZone,
     startWindowFrom: opensAt.toISOString(),
     startWindowTo: addHours(opensAt, 1).toISOString(),
-    spacingKm: formatNumberText(DEFAULT_CHECKPOINT_SPACING_M / METRES_PER_KM),
-    capacity: formatNumberText(MAX_RACE_CAPACITY),
+    spacingKm: String(DEFAULT_CHECKPOINT_SPACING_M / METRES_PER_KM),
+    capacity: String(MAX_RACE_CAPACITY),
     categories: DEFAULT_CATEGORIES,
   };
 }
@@ -58,8 +59,8 @@ export function getDraftValues(draft: Race): RaceFormValues {
     timeZone: draft.timeZone,
     startWindowFrom: draft.startWindowFrom,
     startWindowTo: draft.startWindowTo,
-    spacingKm: formatNumberText(draft.checkpointSpacingM / METRES_PER_KM),
-    capacity: formatNumberText(draft.capacity),
+    spacingKm: String(draft.checkpointSpacingM / METRES_PER_KM),
+    capacity: String(draft.capacity),
     categories: draft.categories,
   };
 }
@@ -75,7 +76,10 @@ export function moveStartWindow(current: StartWindow, startWindowFrom: string): 
 
 /** Turns the text of the number fields into the numbers of a request. */
 const numberFieldsSchema = z
-  .looseObject({ spacingKm: numberTextSchema, capacity: numberTextSchema })
+  .looseObject({
+    spacingKm: createNumberTextSchema(MAX_COURSE_LENGTH_M / METRES_PER_KM),
+    capacity: numberTextSchema,
+  })
   .transform((values): unknown => ({
     ...values,
     checkpointSpacingM: Math.round(values.spacingKm * METRES_PER_KM),

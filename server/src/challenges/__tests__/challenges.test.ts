@@ -38,8 +38,15 @@ describe('creating a challenge', () => {
     expect(reply).toMatchObject({ status: 201, body: { ...CHALLENGE_REQUEST, entry: null } });
   });
 
+  test('adds no second challenge when the request is repeated', async () => {
+    await organizer.post('/challenges', CHALLENGE_REQUEST);
+    await organizer.post('/challenges', CHALLENGE_REQUEST);
+
+    expect(await listChallenges()).toHaveLength(1);
+  });
+
   test.each([
-    [{ targetKm: 0 }, 'Enter a target from 0.1 to 100000 km (targetKm)'],
+    [{ targetKm: 0 }, 'Enter a target from 0.1 to 10000 km (targetKm)'],
     [{ from: '2027-04-01' }, 'The last day is before the first day (to)'],
     [{ to: '2027-03-04' }, 'The last day is in the past'],
   ])('refuses %j', async (overrides, message) => {

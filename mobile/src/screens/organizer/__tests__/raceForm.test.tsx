@@ -47,9 +47,18 @@ describe('fields', () => {
     expect(await getOrganizedRace(phone)).toMatchObject({ checkpointSpacingM: 2500, capacity: 30 });
   });
 
+  test('reads a spacing of "1.609" as a mile', async () => {
+    const phone = await openFilledForm();
+    await phone.typeText('Checkpoint spacing (km)', '1.609');
+
+    await phone.press('Preview course');
+
+    expect(await getOrganizedRace(phone)).toMatchObject({ checkpointSpacingM: 1609 });
+  });
+
   test('does not guess what "1,000" means', async () => {
     const phone = await openFilledForm();
-    await phone.typeText('Checkpoint spacing (km)', '1,000');
+    await phone.typeText('Capacity', '1,000');
 
     await phone.press('Preview course');
 
