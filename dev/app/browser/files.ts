@@ -29,4 +29,5 @@ export const sharing: SharingGateway = {
   async shareFile({ name, mimeType, bytes }) {
     downloadFile(URL.createObjectURL(new Blob([bytes.slice()], { type: mimeType })), name);
   },
+  deleteSharedFiles: async () => {},
 };

@@ -1,7 +1,7 @@
-import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { createSharedFile, deleteSharedFiles } from './sharedFiles';
 import type { SharingGateway } from '../services/device/files';
 
 export const sharing: SharingGateway = {
@@ -10,9 +10,9 @@ export const sharing: SharingGateway = {
     await Share.share({ message: text });
   },
   async shareFile({ name, mimeType, bytes }) {
-    // The file stays in the cache, because an Android app may read it after the sheet has closed.
-    const file = new File(Paths.cache, name);
+    const file = createSharedFile(name);
     file.write(bytes);
     await shareAsync(file.uri, { mimeType });
   },
+  deleteSharedFiles,
 };

@@ -21,7 +21,7 @@ export function createServices(device: Device): Services {
   const storage = createBufferedStorage(device.storage);
   const uploads = createUploadQueue({ device, session, storage });
   const recorder = createRecorder({ device, session, storage, uploads });
-  const accountActions = createAccountActions({ session, storage, recorder, uploads });
+  const accountActions = createAccountActions({ device, session, storage, recorder, uploads });
 
   function synchronizeAccount(): void {
     void uploads.refreshQueue();

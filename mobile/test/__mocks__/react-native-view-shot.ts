@@ -2,8 +2,10 @@ import type { View } from 'react-native';
 
 import { photoStore } from '../stores/photos';
 
-export async function captureRef(view: View, { format = 'png' }: { format?: string } = {}) {
-  const uri = `file:///cache/snapshot-${photoStore.capturedViews.size}.${format}`;
-  photoStore.capturedViews.set(uri, view);
-  return uri;
+/** The content of the image is a key into `photoStore.capturedViews`. */
+export async function captureRef(view: View, options: { format: string; result: string }) {
+  if (options.result !== 'base64') throw new Error(`result "${options.result}" is not simulated`);
+  const content = `${options.format} ${photoStore.capturedViews.size}`;
+  photoStore.capturedViews.set(content, view);
+  return btoa(content);
 }

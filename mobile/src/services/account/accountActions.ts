@@ -3,6 +3,8 @@ import type { SignInReply } from '@chipless/core';
 import { CACHE_KEY_PREFIX } from './cache';
 import { createScopedStorage } from './createScopedStorage';
 import { type Account, getAccountStorage, type Session } from './session';
+import { ApiError, NetworkError } from '../api/errors';
+import type { Device } from '../device';
 import type { BufferedStorage } from '../runStorage/bufferedStorage';
 import type { Recorder } from '../tracking/types';
 import { RefusedUploadError } from '../upload/errors';
@@ -27,13 +29,27 @@ export interface AccountActions {
 }
 
 interface AccountActionsContext {
+  device: Pick<Device, 'sharing'>;
   session: Session;
   storage: BufferedStorage;
   recorder: Recorder;
   uploads: UploadController;
 }
 
+async function deleteUser({ api }: Account): Promise<void> {
+  try {
+    await api.deleteUser();
+  } catch (error) {
+    if (!(error instanceof NetworkError)) throw error;
+    // If only the reply was lost, the deletion has revoked the token.
+    await api.deleteUser().catch((retryError: unknown) => {
+      if (!(retryError instanceof ApiError && retryError.status === 401)) throw retryError;
+    });
+  }
+}
+
 export function createAccountActions({
+  device,
   session,
   storage,
   recorder,
@@ -42,6 +58,7 @@ export function createAccountActions({
   /** Removes the account's keys under `keyPrefix`. An upload in flight could write them again. */
   async function closeAccount({ user }: Account, keyPrefix: string): Promise<void> {
     await recorder.finishRunImmediately();
+    await device.sharing.deleteSharedFiles();
     await uploads.suspendUploads(async () => {
       const scope = createScopedStorage(getAccountStorage(storage, user.id), keyPrefix);
       await scope.multiRemove(await scope.getAllKeys());
@@ -73,12 +90,13 @@ export function createAccountActions({
       await uploads.drainQueue();
       await api.deleteTracks();
       await uploads.removeUploadedRoutes();
+      await device.sharing.deleteSharedFiles();
       const [refusedRun] = uploads.store.getState().runs;
       if (refusedRun) throw new RefusedUploadError(refusedRun.id);
     },
     async deleteAccount() {
       const account = session.requireAccount();
-      await account.api.deleteUser();
+      await deleteUser(account);
       await closeAccount(account, '');
     },
   };

@@ -14,4 +14,6 @@ export interface FilePicker {
 export interface SharingGateway {
   shareText(text: string): Promise<void>;
   shareFile(file: { name: string; mimeType: string; bytes: Uint8Array }): Promise<void>;
+  /** Removes the app's copies of exported lists and stickers, which hold names and routes. */
+  deleteSharedFiles(): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { MS_PER_MINUTE } from '@chipless/core';
 import { createStraightLine } from '@chipless/core/test/geometry';
 import { screen, within } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { StyleSheet } from 'react-native';
 import { Path } from 'react-native-svg';
@@ -65,7 +66,7 @@ test('captures the sticker without the backdrop of the preview', async () => {
 
   await phone.press('Save to photos');
 
-  const { props } = photoStore.capturedViews.get(photoStore.savedUris[0]!)!;
+  const { props } = photoStore.capturedViews.get(new File(photoStore.savedUris[0]!).textSync())!;
   expect(props['aria-label']).toMatch(/^Sticker:/);
   expect(StyleSheet.flatten(props.style)).not.toHaveProperty('backgroundColor');
 });
@@ -85,9 +86,19 @@ test('shares the captured PNG', async () => {
 
   await phone.press('Share');
 
-  const [uri] = photoStore.capturedViews.keys();
-  expect(shareAsync).toHaveBeenLastCalledWith(
-    uri,
-    expect.objectContaining({ mimeType: 'image/png' }),
-  );
+  const [uri, { mimeType }] = shareAsync.mock.lastCall;
+  expect([new File(uri).textSync(), mimeType]).toEqual(['png 0', 'image/png']);
 });
+
+test.each(['deleteTracks', 'signOut', 'deleteAccount'])(
+  "%s removes the app's copy of the PNG",
+  async (action) => {
+    await openSticker(await uploadRun());
+    await phone.press('Save to photos');
+
+    void phone.services.accountActions[action]();
+    await phone.waitUntilIdle();
+
+    expect(new File(photoStore.savedUris[0]!).exists).toBe(false);
+  },
+);

@@ -150,6 +150,15 @@ describe('deleteAccount', () => {
     expect(phone.keychain.size).toBe(0);
   });
 
+  test('clears the phone when the reply is lost', async () => {
+    const { phone } = await launchWithUploadedRun();
+    phone.network.addFault({ type: 'lostReply', method: 'DELETE', path: '/me', count: 1 });
+
+    await phone.services.accountActions.deleteAccount();
+
+    expect(JSON.stringify([...phone.storage.items])).not.toContain(phone.user.id);
+  });
+
   test('fails offline and keeps the queue', async () => {
     const { phone, run } = await launchWithQueuedRun();
     await phone.setAirplaneMode(true);
