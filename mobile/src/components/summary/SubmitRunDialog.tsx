@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RacePicker } from './RacePicker';
 import { useAction } from '../../hooks/useAction';
-import { useAccount } from '../../hooks/useSession';
+import { useServices } from '../../hooks/useServices';
 import { Button, Dialog, ErrorNotice, Text } from '../ui';
 
 interface SubmitRunDialogProps {
@@ -22,10 +22,10 @@ export function SubmitRunDialog({
   onClose,
 }: SubmitRunDialogProps): ReactNode {
   const { t } = useTranslation();
-  const { api } = useAccount();
+  const { uploadQueue } = useServices();
   const [raceId, setRaceId] = useState(initialRaceId);
   const submission = useAction(async () => {
-    onSubmitted(await api.submitRun(run.id, raceId));
+    onSubmitted(await uploadQueue.submitRun(run.id, raceId));
     onClose();
   });
   return (

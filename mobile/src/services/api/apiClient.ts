@@ -68,7 +68,7 @@ export interface ApiClient {
   createRun(body: CreateRunRequest, signal?: AbortSignal): Promise<Run>;
   uploadPoints(runId: string, body: PointBatch, signal?: AbortSignal): Promise<void>;
   finishRun(runId: string, segments: Segment[], signal?: AbortSignal): Promise<Run>;
-  submitRun(runId: string, raceId: string, signal?: AbortSignal): Promise<Run>;
+  submitRun(runId: string, raceId: string): Promise<Run>;
   deleteRun(runId: string, signal?: AbortSignal): Promise<void>;
 
   listChallenges(timeZone: string): Promise<Challenge[]>;
@@ -130,8 +130,7 @@ export function createApiClient(options: HttpClientOptions): ApiClient {
     uploadPoints: (id, body, signal) => sendRequest('POST', `/runs/${id}/points`, { body, signal }),
     finishRun: (id, segments, signal) =>
       sendRequest('POST', `/runs/${id}/finish`, { body: { segments }, signal }),
-    submitRun: (id, raceId, signal) =>
-      sendRequest('POST', `/runs/${id}/submit`, { body: { raceId }, signal }),
+    submitRun: (id, raceId) => sendRequest('POST', `/runs/${id}/submit`, { body: { raceId } }),
     deleteRun: (id, signal) => sendRequest('DELETE', `/runs/${id}`, { signal }),
 
     listChallenges: (timeZone) =>

@@ -21,6 +21,16 @@ export function createRaceQuery(raceId: string): Query<Race> {
   };
 }
 
+/** The course of a published race never changes, so only a race that is not cached is requested. */
+async function updateCachedRace(
+  { api, storage }: QueryContext,
+  summary: RaceSummary,
+): Promise<void> {
+  const key = RACE_KEY_PREFIX + summary.id;
+  const race = (await readCachedJson<Race>(storage, key)) ?? (await api.getRace(summary.id));
+  await writeCachedJson(storage, key, { ...race, ...summary });
+}
+
 /** Caches the first of `upcomingRaces`, which are in date order, and evicts every other race. */
 export async function synchronizeRaceCache(
   context: QueryContext,
@@ -28,9 +38,8 @@ export async function synchronizeRaceCache(
 ): Promise<void> {
   const cache = createScopedStorage(context.storage, CACHE_KEY_PREFIX + RACE_KEY_PREFIX);
   const cachedIds = await cache.getAllKeys();
-  const upcomingIds = upcomingRaces.slice(0, MAX_PREFETCHED_RACE_COUNT).map(({ id }) => id);
+  const races = upcomingRaces.slice(0, MAX_PREFETCHED_RACE_COUNT);
 
-  await cache.multiRemove(cachedIds.filter((id) => !upcomingIds.includes(id)));
-  const missingIds = upcomingIds.filter((id) => !cachedIds.includes(id));
-  await Promise.all(missingIds.map((id) => createRaceQuery(id).loadData(context)));
+  await cache.multiRemove(cachedIds.filter((id) => !races.some((race) => race.id === id)));
+  await Promise.all(races.map((race) => updateCachedRace(context, race)));
 }

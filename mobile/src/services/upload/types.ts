@@ -36,6 +36,8 @@ export interface UploadQueue {
   readQueuedRun(runId: string): Promise<Run | null>;
   /** Returns the server's reply for one of the last few runs uploaded from this phone, or null. */
   readUploadedRun(runId: string): Promise<Run | null>;
+  /** Submits an uploaded run to a race, and replaces its kept reply with the verdict. */
+  submitRun(runId: string, raceId: string): Promise<Run>;
   /** Stores the run, starts its upload, and resolves to its id. */
   enqueueImportedRun(run: ImportedRun): Promise<string>;
   /** Clears the run's failure and uploads at once. */

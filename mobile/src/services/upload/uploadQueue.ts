@@ -130,6 +130,16 @@ export function createUploadQueue({
       mutex.runExclusive(() =>
         updateCachedRuns(session.requireAccount().storage, (runs) => runs.map(removeRoute)),
       ),
+    async submitRun(runId, raceId) {
+      const account = session.requireAccount();
+      const reply = await account.api.submitRun(runId, raceId);
+      await mutex.runExclusive(() =>
+        updateCachedRuns(account.storage, (runs) =>
+          runs.map((run) => (run.id === runId ? reply : run)),
+        ),
+      );
+      return reply;
+    },
     async enqueueImportedRun(run) {
       const repository = getRepository(session.requireAccount());
       const runId = await mutex.runExclusive(() => storeImportedRun(device, repository, run));
