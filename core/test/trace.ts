@@ -4,10 +4,8 @@ import {
   type Course,
   createTimingPlan,
   createTrackingState,
-  finishTracking,
   type Fix,
-  getMovingMs,
-  getRunOutcome,
+  judgeEndedRun,
   type LinePosition,
   MS_PER_SECOND,
   type RaceTiming,
@@ -109,8 +107,11 @@ export function createRaceTiming(course: Course): RaceTiming {
 }
 
 export function finishTrace(trace: Trace, race: RaceTiming | null = null): RunOutcome {
-  const { segments } = trace;
-  const plan = race?.plan ?? null;
-  const state = finishTracking(reduceTrace(trace, plan), { segments, plan });
-  return getRunOutcome(state, { segments, movingMs: getMovingMs(segments, Infinity), race });
+  const state = reduceTrace(trace, race?.plan ?? null);
+  return judgeEndedRun(state, {
+    source: 'gps',
+    segments: trace.segments,
+    race,
+    importedDistanceM: null,
+  }).outcome;
 }

@@ -19,7 +19,8 @@ CREATE TABLE runs (
   avg_pace_sec_per_km integer,
   -- The health store's total, which is the distance of an import without a route.
   imported_distance_m double precision CHECK (imported_distance_m >= 0),
-  -- These four are set when the run ends. They hold no coordinate, so they outlive the track.
+  -- These five are set when the run ends. They hold no coordinate, so they outlive the track.
+  gps_gap_seconds integer NOT NULL DEFAULT 0 CHECK (gps_gap_seconds >= 0),
   splits jsonb NOT NULL DEFAULT '[]',
   race_result jsonb,
   rejection_reasons text[] NOT NULL DEFAULT '{}',
@@ -35,8 +36,8 @@ CREATE INDEX ON runs (race_id) WHERE race_id IS NOT NULL;
 -- Every coordinate of a run is in this table or cascades from it, so deleting the row purges the track.
 CREATE TABLE tracks (
   run_id uuid PRIMARY KEY REFERENCES runs ON DELETE CASCADE,
-  -- A cache of the reducer's state after the last point. Null rebuilds it from `track_points`, so
-  -- a release that changes `TrackingState` sets this column to null in its migration.
+  -- A cache of the reducer's state after the last point. It is rebuilt from `track_points` when it
+  -- is null or has an earlier version.
   tracking_state json,
   -- Null until the run ends.
   route json,

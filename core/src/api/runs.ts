@@ -96,6 +96,8 @@ export interface Run extends RunSummary {
   rawTrackExpiresAt: string;
   /** One simplified line for each segment; empty when the track is purged or never existed. */
   route: LinePosition[][];
+  /** The moving time in stretches of over a minute with no usable fix. */
+  gpsGapSeconds: number;
   /** By checkpoint for a valid race run, otherwise by kilometre. */
   splits: Split[];
   passages: { order: number; passedAt: string; elapsedSeconds: number }[];

@@ -1,4 +1,5 @@
 export * from './category';
+export * from './judgeEndedRun';
 export * from './raceProgress';
 export * from './raceStatus';
 export * from './ranking';

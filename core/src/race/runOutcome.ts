@@ -25,6 +25,7 @@ export interface RaceTiming extends StartWindow {
 export type RunOutcome = RunTotals &
   Pick<
     Run,
+    | 'gpsGapSeconds'
     | 'splits'
     | 'passages'
     | 'finishOrder'
@@ -55,6 +56,7 @@ export function getRunOutcome(
   const totals = getRunTotals(getTrackedDistanceM(state), movingMs);
   const freeRunOutcome = {
     ...totals,
+    gpsGapSeconds: Math.floor(state.gpsGapMs / MS_PER_SECOND),
     splits: getKilometreSplits(state, totals),
     passages: [],
     finishOrder: null,

@@ -20,13 +20,22 @@ import type { TimingPlan } from './timingPlan';
 import type { Segment, Step, TrackPoint } from './types';
 import { getPausedMovementM } from './unobservedMovement';
 
+/** A cold start or an underpass is shorter than this. */
+const MAX_UNREPORTED_GAP_MS = 60_000;
+
+/** Raise it when the reducer changes. The phone and the server then rebuild stored states from the points. */
+const TRACKING_STATE_VERSION = 1;
+
 /** Everything derived from the points so far, as plain JSON. It contains recent coordinates. */
 export interface TrackingState {
+  version: number;
   /** The time of the last point reduced, whether or not the filter accepted it. */
   lastPointT: number | null;
   filter: FilterState;
   odometer: OdometerState;
   paceSamples: PaceSample[];
+  /** The moving time in long stretches with no accepted point. */
+  gpsGapMs: number;
   /** Never skips a checkpoint, so a chance visit to a later one cannot spoil a complete run. */
   strictMatcher: MatcherState;
   /** Continues after a missed checkpoint, so that only real misses are listed. */
@@ -43,22 +52,34 @@ export interface TrackingContext {
 
 export function createTrackingState(): TrackingState {
   return {
+    version: TRACKING_STATE_VERSION,
     lastPointT: null,
     filter: { reference: null, candidates: [] },
     odometer: { distanceM: 0, anchor: null, recentPoints: [], kilometreElapsedMs: [] },
     paceSamples: [],
+    gpsGapMs: 0,
     strictMatcher: createMatcher(),
     skippingMatcher: createMatcher(),
     pausedMovementM: 0,
   };
 }
 
+export function isCurrentTrackingState({ version }: TrackingState): boolean {
+  return version === TRACKING_STATE_VERSION;
+}
+
+function getGpsGapMs({ odometer, gpsGapMs }: TrackingState, elapsedMs: number): number {
+  const gapMs = elapsedMs - (odometer.recentPoints.at(-1)?.elapsedMs ?? 0);
+  return gapMs > MAX_UNREPORTED_GAP_MS ? gpsGapMs + gapMs : gpsGapMs;
+}
+
 function reduceStep(state: TrackingState, step: Step, plan: TimingPlan | null): TrackingState {
   const odometer = advanceOdometer(state.odometer, step);
   const coveredM = getCoveredM(odometer);
   const paceSamples = addPaceSample(state.paceSamples, step.to.elapsedMs, coveredM);
+  const gpsGapMs = getGpsGapMs(state, step.to.elapsedMs);
   const isRacing = plan && state.strictMatcher.elapsedMsByOrder.length < plan.checkpoints.length;
-  if (!isRacing) return { ...state, odometer, paceSamples };
+  if (!isRacing) return { ...state, odometer, paceSamples, gpsGapMs };
 
   const previousPoint = state.odometer.recentPoints.at(-1) ?? null;
   const startedMatcher = previousPoint ? null : startMatcher(step.to, plan);
@@ -72,6 +93,7 @@ function reduceStep(state: TrackingState, step: Step, plan: TimingPlan | null): 
     ...state,
     odometer,
     paceSamples,
+    gpsGapMs,
     strictMatcher: advanceMatcher(startedMatcher ?? state.strictMatcher, measuredStep, plan, 0),
     skippingMatcher: advanceMatcher(
       startedMatcher ?? state.skippingMatcher,
@@ -124,6 +146,7 @@ export function finishTracking(
   return {
     ...state,
     odometer: closeChord(state.odometer),
+    gpsGapMs: getGpsGapMs(state, movingMs),
     strictMatcher: flushMatcher(state.strictMatcher, movingMs),
     skippingMatcher: flushMatcher(state.skippingMatcher, movingMs),
   };

@@ -1,6 +1,7 @@
 import {
   createTrackingState,
   type Fix,
+  isCurrentTrackingState,
   isNewFix,
   reduceTrackPoints,
   type Segment,
@@ -45,7 +46,8 @@ export async function loadTrackingState(
   { id, cachedState, segments, race }: TrackedRun,
 ): Promise<TrackingState> {
   if (segments.length === 0) return createTrackingState();
-  return cachedState ?? replayPointLog(client, id, { segments, plan: race?.plan ?? null });
+  if (cachedState && isCurrentTrackingState(cachedState)) return cachedState;
+  return replayPointLog(client, id, { segments, plan: race?.plan ?? null });
 }
 
 /** Returns the points that fit between the stored ones, so a repeated point is left out. */

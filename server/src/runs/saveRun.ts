@@ -1,13 +1,11 @@
 import {
   createRoute,
-  finishTracking,
   getLastAcceptedPoint,
   getMovingMs,
-  getRunOutcome,
   getRunTotals,
   getTrackedDistanceM,
-  type RunOutcome,
-  type RunStatus,
+  isImportWithoutRoute,
+  judgeEndedRun,
   TRACK_RETENTION_MS,
   type TrackingState,
 } from '@chipless/core';
@@ -49,11 +47,6 @@ async function confirmRace(client: PoolClient, run: TrackedRun): Promise<TimedRa
   return (await selectEligibility(client, run, run.race.id)) === 'eligible' ? run.race : null;
 }
 
-function getEndedStatus(race: TimedRace | null, { result }: RunOutcome): RunStatus {
-  if (!race) return 'finished';
-  return result ? 'submitted' : 'rejected';
-}
-
 /** Judges and stores the run as ended. It is called again when late points or a submit change it. */
 export async function saveEndedRun(
   client: PoolClient,
@@ -63,21 +56,18 @@ export async function saveEndedRun(
   const route = createRoute(
     await selectSampledPoints(client, run.id, MAX_ROUTE_SOURCE_POINT_COUNT),
   );
-  const isImportWithoutRoute = run.source === 'health_import' && !getLastAcceptedPoint(state);
-  const race = isImportWithoutRoute ? null : await confirmRace(client, run);
+  const race = isImportWithoutRoute(run.source, state) ? null : await confirmRace(client, run);
 
   const segments = closeSegments(run.segments, state.lastPointT);
   const { fromMs, toMs } = getRecordedInterval(segments, state.lastPointT);
-  const movingMs = getMovingMs(segments, toMs);
-  const finalState = finishTracking(state, { segments, plan: race?.plan ?? null });
-  const outcome = getRunOutcome(finalState, { segments, movingMs, race });
+  const { status, outcome, finalState } = judgeEndedRun(state, { ...run, segments, race });
   await updateRun(client, run.id, {
     raceId: race?.id ?? null,
-    status: getEndedStatus(race, outcome),
+    status,
     segments,
     startedAt: new Date(fromMs),
     rawTrackExpiresAt: new Date(toMs + TRACK_RETENTION_MS),
-    totals: isImportWithoutRoute ? getRunTotals(run.importedDistanceM ?? 0, movingMs) : outcome,
+    totals: outcome,
     state,
     ending: { endedAt: new Date(toMs), outcome, route },
   });

@@ -1,7 +1,14 @@
 import { describe, expect, test } from 'vitest';
 
 import { createLapLine, createLine, createStraightLine } from '../../../test/geometry';
-import { addNoise, addOutliers, createTrace, finishTrace, reduceTrace } from '../../../test/trace';
+import {
+  addNoise,
+  addOutliers,
+  createTrace,
+  finishTrace,
+  moveNorth,
+  reduceTrace,
+} from '../../../test/trace';
 import { getTrackedDistanceM } from '../progress';
 
 const kilometreTrace = createTrace({ line: createStraightLine(1000) });
@@ -79,6 +86,25 @@ describe('gaps', () => {
     const trace = createTrace(firstHalf, { line: middle, hasSignal: false }, secondHalf);
 
     expect(finishTrace(trace).distanceM).toBe(1000);
+  });
+
+  test.each([
+    {
+      position: 'in the middle',
+      phases: [moveNorth(0, 400), moveNorth(400, 800, { hasSignal: false }), moveNorth(800, 900)],
+    },
+    {
+      position: 'at the end',
+      phases: [moveNorth(0, 400), moveNorth(400, 800, { hasSignal: false })],
+    },
+  ])('reports the length of a long gap $position', ({ phases }) => {
+    expect(finishTrace(createTrace(...phases)).gpsGapSeconds).toBe(100);
+  });
+
+  test('does not report a pause as a gap', () => {
+    expect(
+      finishTrace(createTrace(firstHalf, { pauseSeconds: 120 }, secondHalf)).gpsGapSeconds,
+    ).toBe(0);
   });
 
   test('adds nothing across a pause', () => {

@@ -17,7 +17,7 @@ import { useRace } from '../../hooks/useRace';
 import { getRunTitle } from '../../i18n/getRunTitle';
 import type { LoadedRun } from '../../services/runs/runQueries';
 import { space } from '../../theme';
-import { Badge, Card, Metric, Text } from '../ui';
+import { Badge, Card, Metric, Notice, Text } from '../ui';
 
 function Overview({ run, isProvisional, race }: LoadedRun & { race?: Race }): ReactNode {
   const { t } = useTranslation();
@@ -33,6 +33,14 @@ function Overview({ run, isProvisional, race }: LoadedRun & { race?: Race }): Re
         </View>
       </View>
       <UploadNotice runId={run.id} />
+      {run.gpsGapSeconds > 0 && (
+        <Notice
+          tone="warning"
+          icon="navigate-outline"
+          title={t('summary.gpsGap.title', { duration: formatDuration(run.gpsGapSeconds) })}
+          message={t('summary.gpsGap.message')}
+        />
+      )}
       <RunMap route={run.route} race={race} />
       <Card>
         <MetricRow>

@@ -1,6 +1,7 @@
 import {
   createTrackingState,
   getLastAcceptedPoint,
+  isCurrentTrackingState,
   reduceTrackPoints,
   type TrackingContext,
   type TrackingState,
@@ -20,8 +21,7 @@ import {
 } from '../runStorage/pointLog';
 import type { RunRecord } from '../runStorage/runRecord';
 
-/** Raise the number when the reducer or `LiveRoute` changes: the state is then rebuilt from the log. */
-const SNAPSHOT_KEY = 'snapshot/1';
+const SNAPSHOT_KEY = 'snapshot';
 
 interface DerivedState {
   tracking: TrackingState;
@@ -78,9 +78,14 @@ export async function extendTrack(
   return { ...state, tail };
 }
 
+async function readSnapshot(storage: KeyValueStorage): Promise<Snapshot | null> {
+  const snapshot = await readJson<Snapshot>(storage, SNAPSHOT_KEY).catch(() => null);
+  return snapshot && isCurrentTrackingState(snapshot.tracking) ? snapshot : null;
+}
+
 /** Reduces the points after the snapshot, or the whole log when there is no usable snapshot. */
 export async function readTrack(storage: KeyValueStorage, record: RunRecord): Promise<Track> {
-  const snapshot = await readJson<Snapshot>(storage, SNAPSHOT_KEY).catch(() => null);
+  const snapshot = await readSnapshot(storage);
   const { points, endIndex } = await readPoints(storage, snapshot?.endIndex);
   const state = deriveState(snapshot ?? createTrack(), points, record);
   return { ...state, tail: await readLogTail(storage, endIndex) };

@@ -1,12 +1,8 @@
 import {
   createRoute,
-  finishTracking,
-  getMovingMs,
-  getRunOutcome,
-  getRunTotals,
+  isImportWithoutRoute,
+  judgeEndedRun,
   type Run,
-  type RunOutcome,
-  type RunStatus,
   TRACK_RETENTION_MS,
 } from '@chipless/core';
 
@@ -27,11 +23,6 @@ export async function readQueueState(repository: RunRepository): Promise<UploadQ
   return { runs, deletedRunIds };
 }
 
-function getEndedStatus({ finishOrder, result }: RunOutcome): RunStatus {
-  if (finishOrder === null) return 'finished';
-  return result ? 'submitted' : 'rejected';
-}
-
 /** Computes a finished run as the server will. Resolves to null when `runId` is not queued. */
 export async function computeQueuedRun(
   repository: RunRepository,
@@ -43,23 +34,23 @@ export async function computeQueuedRun(
   const storage = repository.getRunStorage(runId);
   const { tracking } = await readTrack(storage, record);
   const route = createRoute((await readPoints(storage)).points);
-  const { source, startedAt, segments, distanceM = 0 } = record;
-  const isImportWithoutRoute = source === 'health_import' && route.length === 0;
-  const race = isImportWithoutRoute ? null : record.race;
-
+  const { source, startedAt, segments, distanceM: importedDistanceM = null } = record;
+  const race = isImportWithoutRoute(source, tracking) ? null : record.race;
+  const { status, outcome } = judgeEndedRun(tracking, {
+    source,
+    segments,
+    race,
+    importedDistanceM,
+  });
   const endedAt = segments.at(-1)?.endedAt ?? startedAt;
-  const movingMs = getMovingMs(segments, endedAt);
-  const finalState = finishTracking(tracking, getTrackingContext(record));
-  const outcome = getRunOutcome(finalState, { segments, movingMs, race });
   return {
     ...outcome,
-    ...(isImportWithoutRoute && getRunTotals(distanceM, movingMs)),
     id: runId,
     raceId: race?.id ?? null,
     raceName: race?.name ?? null,
     raceSlug: race?.publicSlug ?? null,
     source,
-    status: getEndedStatus(outcome),
+    status,
     startedAt: new Date(startedAt).toISOString(),
     endedAt: new Date(endedAt).toISOString(),
     rawTrackExpiresAt: new Date(endedAt + TRACK_RETENTION_MS).toISOString(),

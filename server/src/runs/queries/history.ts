@@ -37,6 +37,7 @@ export async function selectOptionalRun(
        runs.raw_track_expires_at AS "rawTrackExpiresAt", coalesce(tracks.route, '[]') AS route,
        runs.splits, runs.race_result AS result, runs.rejection_reasons AS "rejectionReasons",
        runs.missing_checkpoint_orders AS "missingCheckpointOrders",
+       runs.gps_gap_seconds AS "gpsGapSeconds",
        (SELECT max(checkpoint_order) FROM checkpoints WHERE race_id = races.id) AS "finishOrder",
        ARRAY(
          SELECT json_build_object(

@@ -140,7 +140,8 @@ export async function updateRun(
      UPDATE runs
      SET raw_track_expires_at = $4, race_id = $5, status = $6, segments = $7, started_at = $8,
        moving_seconds = $9, distance_m = $10, avg_pace_sec_per_km = $11, ended_at = $12,
-       splits = $13, race_result = $14, rejection_reasons = $15, missing_checkpoint_orders = $16
+       splits = $13, race_result = $14, rejection_reasons = $15, missing_checkpoint_orders = $16,
+       gps_gap_seconds = $17
      WHERE id = $1`,
     values: [
       runId,
@@ -159,6 +160,7 @@ export async function updateRun(
       ending?.outcome.result,
       ending?.outcome.rejectionReasons ?? [],
       ending?.outcome.missingCheckpointOrders ?? [],
+      ending?.outcome.gpsGapSeconds ?? 0,
     ],
   });
 }
