@@ -7,7 +7,7 @@ import { getPausedMovementM } from '../tracking/unobservedMovement';
 const MIN_PAUSED_MOVEMENT_LIMIT_M = 100;
 const PAUSED_MOVEMENT_LIMIT_FRACTION = 0.01;
 
-export interface Passage {
+interface Passage {
   order: number;
   elapsedMs: number;
 }

@@ -1,6 +1,5 @@
 import {
   createRoute,
-  getLastAcceptedPoint,
   getMovingMs,
   getRunTotals,
   getTrackedDistanceM,

@@ -42,7 +42,7 @@ export function createTrack(): Track {
   return { tracking: createTrackingState(), route: createLiveRoute(), tail: createLogTail() };
 }
 
-export function getTrackingContext({ segments, race }: RunRecord): TrackingContext {
+function getTrackingContext({ segments, race }: RunRecord): TrackingContext {
   return { segments, plan: race?.plan ?? null };
 }
 

@@ -10,7 +10,7 @@ import type { QueuedRun, UploadQueueState } from './types';
 import { readUploadProgress } from './uploadProgress';
 import { readPoints } from '../runStorage/pointLog';
 import type { RunRepository } from '../runStorage/runRepository';
-import { getTrackingContext, readTrack } from '../tracking/track';
+import { readTrack } from '../tracking/track';
 
 export async function readQueueState(repository: RunRepository): Promise<UploadQueueState> {
   const { records, deletedRunIds } = await repository.listRuns();
