@@ -1,8 +1,12 @@
 import type { RankingEntry, Registration } from '../api';
-import type { Checkpoint } from '../course';
 import { MS_PER_SECOND } from '../time';
 import { getAveragePaceSecPerKm } from '../tracking';
-import { getCheckpointSplits, toOfficialSeconds } from './splits';
+import {
+  getCheckpointSplits,
+  getPassageDistanceM,
+  type TimedCheckpoint,
+  toOfficialSeconds,
+} from './splits';
 
 /** The order of the athletes who have no position. */
 const UNRANKED_STATUSES = ['started', 'registered', 'dnf', 'dq'];
@@ -17,7 +21,6 @@ export interface AthleteResult extends Pick<
 }
 
 type ListedAthlete = AthleteResult & Pick<RankingEntry, 'status'>;
-type CheckpointDistance = Pick<Checkpoint, 'distanceFromStartM'>;
 
 function isListed(athlete: AthleteResult): athlete is ListedAthlete {
   return athlete.status !== 'withdrawn';
@@ -46,7 +49,7 @@ function compareUnranked(first: AthleteResult, second: AthleteResult): number {
 function createEntry(
   { bib, name, categoryLabel, status, rankedElapsedMs, pausedSeconds }: ListedAthlete,
   position: number | null,
-  checkpoints: CheckpointDistance[],
+  checkpoints: TimedCheckpoint[],
 ): RankingEntry {
   const splits = getCheckpointSplits(rankedElapsedMs, checkpoints);
   const entry = { position, bib, name, categoryLabel, status, pausedSeconds, splits };
@@ -56,7 +59,7 @@ function createEntry(
     return { ...entry, lastCheckpointOrder: null, elapsedSeconds: null, paceSecPerKm: null };
   }
   const elapsedSeconds = toOfficialSeconds(elapsedMs);
-  const distanceM = checkpoints[lastCheckpointOrder]?.distanceFromStartM ?? 0;
+  const distanceM = getPassageDistanceM(checkpoints, lastCheckpointOrder);
   const paceSecPerKm = getAveragePaceSecPerKm(elapsedSeconds * MS_PER_SECOND, distanceM);
   return { ...entry, lastCheckpointOrder, elapsedSeconds, paceSecPerKm };
 }
@@ -64,7 +67,7 @@ function createEntry(
 /** Exact ties share a position and are listed by bib. Withdrawn athletes are left out. */
 export function rankAthletes(
   athletes: AthleteResult[],
-  checkpoints: CheckpointDistance[],
+  checkpoints: TimedCheckpoint[],
 ): RankingEntry[] {
   const listed = athletes.filter(isListed).sort((first, second) => first.bib - second.bib);
   const ranked = listed.filter(hasPosition).sort(compareProgress);

@@ -33,13 +33,25 @@ function createSplits(boundaries: SplitBoundary[]): Split[] {
   });
 }
 
+export type TimedCheckpoint = Pick<Checkpoint, 'distanceFromStartM' | 'radiusM'>;
+
+/** The distance at a passage. A checkpoint is timed on entering its radius, and Finish at its line. */
+export function getPassageDistanceM(checkpoints: TimedCheckpoint[], order: number): number {
+  const checkpoint = checkpoints[order];
+  if (!checkpoint) throw new RangeError(`No checkpoint has order ${order}`);
+  const { distanceFromStartM, radiusM } = checkpoint;
+  return order === checkpoints.length - 1
+    ? distanceFromStartM
+    : Math.max(0, distanceFromStartM - radiusM);
+}
+
 /** Race time starts with the tap on Start, so the first split does too. */
 export function getCheckpointSplits(
   rankedElapsedMs: number[],
-  checkpoints: Pick<Checkpoint, 'distanceFromStartM'>[],
+  checkpoints: TimedCheckpoint[],
 ): Split[] {
   const boundaries = rankedElapsedMs.map((elapsedMs, order) => ({
-    distanceM: checkpoints[order]?.distanceFromStartM ?? 0,
+    distanceM: getPassageDistanceM(checkpoints, order),
     seconds: toOfficialSeconds(elapsedMs),
   }));
   return createSplits(boundaries.slice(1));

@@ -34,6 +34,12 @@ describe('a result', () => {
     expect(finishTrace(createTrace(moveNorth(-400, 2000)), race).result.paceSecPerKm).toBe(300);
   });
 
+  test('has the same pace in every split at a constant speed', () => {
+    const { splits } = finishTrace(createTrace(moveNorth(0, 2000, { speedMps: 5 })), race);
+
+    expect(splits.map(({ paceSecPerKm }) => paceSecPerKm)).toEqual([200, 200]);
+  });
+
   test('is rejected when the run started before the window opened', () => {
     const laterRace = { ...race, startWindowFrom: '2027-03-06T09:00:01Z' };
 

@@ -63,7 +63,7 @@ test('expands a row to its pace, paused time and splits', async () => {
 
   await phone.press(/Ada/);
 
-  expect(screen.getByLabelText('Pace: 4:03 /km')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Pace: 4:11 /km')).toBeOnTheScreen();
   expect(screen.getByLabelText('Paused: 0:00')).toBeOnTheScreen();
   expect(screen.getByText('4:03 /km')).toBeOnTheScreen();
 });
