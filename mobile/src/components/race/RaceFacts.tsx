@@ -31,8 +31,8 @@ export function RaceFacts({ race }: { race: Race }): ReactNode {
         />
         <Metric
           label={t('races.detail.checkpoints')}
-          value={String(race.checkpoints.length - 1)}
-          unit={t('races.detail.plusFinish')}
+          value={String(race.checkpoints.length - 2)}
+          unit={t('races.detail.plusStartAndFinish')}
           style={styles.fact}
         />
       </View>
