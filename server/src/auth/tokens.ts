@@ -36,12 +36,13 @@ export async function authenticateToken(
   nowMs: number,
 ): Promise<Caller | null> {
   const tokenHash = hashLookupKey(token);
-  const { rows } = await db.query<{ userId: string; roles: Role[]; expiresAt: Date }>(
-    `SELECT users.id AS "userId", users.roles, auth_tokens.expires_at AS "expiresAt"
+  const { rows } = await db.query<{ userId: string; roles: Role[]; expiresAt: Date }>({
+    name: 'authenticateToken',
+    text: `SELECT users.id AS "userId", users.roles, auth_tokens.expires_at AS "expiresAt"
      FROM auth_tokens JOIN users ON users.id = auth_tokens.user_id
      WHERE auth_tokens.token_hash = $1 AND auth_tokens.expires_at > $2`,
-    [tokenHash, new Date(nowMs)],
-  );
+    values: [tokenHash, new Date(nowMs)],
+  });
   const [row] = rows;
   if (!row) return null;
 
