@@ -35,12 +35,11 @@ test("shows a finisher's time, pace and splits", async () => {
       paceSecPerKm: 286,
       pausedSeconds: 0,
       // A checkpoint is timed at the edge of its 30 m radius, and the finish at its line.
-      splits: [278, 285, 295].map((seconds, index) => ({
-        order: index + 1,
-        distanceM: 1000,
-        seconds,
-        paceSecPerKm: seconds,
-      })),
+      splits: [
+        { order: 1, distanceM: 970, seconds: 278, paceSecPerKm: 287 },
+        { order: 2, distanceM: 1000, seconds: 285, paceSecPerKm: 285 },
+        { order: 3, distanceM: 1030, seconds: 295, paceSecPerKm: 286 },
+      ],
     },
   ]);
 });
