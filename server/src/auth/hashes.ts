@@ -6,8 +6,8 @@ import pLimit from 'p-limit';
 /** OWASP's Argon2id parameters. `memoryCost` is in KiB. */
 const ARGON2_OPTIONS = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 
-/** Leaves two of Node's four worker threads free, so that sign-ins never delay a ranking's gzip. */
-const limitConcurrency = pLimit(2);
+/** One hash at a time, so that on two cores a burst of sign-ins leaves one to the event loop. */
+const limitConcurrency = pLimit(1);
 
 /** A fast, unsalted hash, for a value that a query looks up. */
 export function hashLookupKey(key: string): Buffer {
