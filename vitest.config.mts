@@ -1,9 +1,15 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 // Vitest runs the tests that need only Node. Jest runs those on the simulated phone.
 export default defineConfig({
   test: {
     include: ['{core,server,dev,test}/**/*.test.ts'],
+    // The default leaves one of two cores idle. The cap bounds the database connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
+    // Each file has a server and a database of its own, so the files can share loaded modules.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
