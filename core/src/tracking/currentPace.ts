@@ -6,7 +6,7 @@ const SAMPLE_INTERVAL_MS = 2000;
 const PACE_WINDOW_MS = 20_000;
 
 /** Below a slow walk, and above the drift of a stationary receiver over the window. */
-const MIN_MOVING_SPEED_MPS = 0.6;
+export const MIN_MOVING_SPEED_MPS = 0.6;
 
 export type PaceSample = [elapsedMs: number, coveredM: number];
 

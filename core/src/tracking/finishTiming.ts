@@ -1,12 +1,17 @@
 import type { Checkpoint } from '../course';
 import { getClosestApproach, getDistanceM, getDotProduct, getVector, type Vector } from '../geo';
 import { MS_PER_SECOND } from '../time';
+import { MIN_MOVING_SPEED_MPS } from './currentPace';
 import { getAccuracyM } from './filter';
 import { createEstimate, type MeasuredStep, type PassageEstimate } from './passageTiming';
 import { getOuterRadiusM } from './timingPlan';
+import type { TimedPoint } from './types';
 
 /** Below this speed, movement towards the finish line may be position noise. */
 const MIN_APPROACH_SPEED_MPS = 1;
+
+/** From further away, the speed before a signal gap does not predict the crossing. */
+const MAX_PREDICTION_M = 100;
 
 /** Half of a wide road. */
 const LINE_HALF_WIDTH_M = 10;
@@ -17,6 +22,10 @@ const LINE_TOLERANCE_ACCURACY_FACTOR = 2;
 
 function isAtLine({ gapM }: PassageEstimate, { to }: MeasuredStep): boolean {
   return gapM <= Math.max(MIN_LINE_TOLERANCE_M, LINE_TOLERANCE_ACCURACY_FACTOR * getAccuracyM(to));
+}
+
+function predictElapsedMs(point: TimedPoint, remainingM: number, speedMps: number): number {
+  return point.elapsedMs + (MS_PER_SECOND * remainingM) / Math.max(speedMps, MIN_MOVING_SPEED_MPS);
 }
 
 /** Interpolates the crossing if `step` contains it, and otherwise predicts it from the speed. */
@@ -45,10 +54,21 @@ function estimateCrossing(
     };
   }
 
-  const speedMps = Math.max(step.sustainedSpeedMps, MIN_APPROACH_SPEED_MPS);
-  const elapsedMs = to.elapsedMs + (MS_PER_SECOND * remainingM) / speedMps;
+  const elapsedMs = predictElapsedMs(to, remainingM, step.sustainedSpeedMps);
   const gapM = Math.max(remainingM, distanceM - LINE_HALF_WIDTH_M);
   return { elapsedMs, coveredM, gapM, isFinal: Math.round(gapM) === 0 };
+}
+
+/** A step across a signal gap can include a wait after the line, which interpolation would count. */
+function limitToApproachSpeed(
+  crossing: PassageEstimate,
+  step: MeasuredStep,
+  finish: Checkpoint,
+): PassageEstimate {
+  const approachM = getDistanceM(step.from, finish);
+  if (!isAtLine(crossing, step) || approachM > MAX_PREDICTION_M) return crossing;
+  const predictedMs = predictElapsedMs(step.from, approachM, step.sustainedSpeedMps);
+  return { ...crossing, elapsedMs: Math.min(crossing.elapsedMs, predictedMs) };
 }
 
 /**
@@ -65,7 +85,7 @@ export function estimateFinishPassage(
     return previous;
   }
 
-  const crossing = estimateCrossing(step, finish, direction);
+  const crossing = limitToApproachSpeed(estimateCrossing(step, finish, direction), step, finish);
   if (previous && isAtLine(previous, step) && previous.elapsedMs <= crossing.elapsedMs) {
     return { ...previous, isFinal: crossing.isFinal || previous.elapsedMs <= step.to.elapsedMs };
   }

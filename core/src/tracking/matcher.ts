@@ -6,7 +6,6 @@ import {
   type PassageEstimate,
 } from './passageTiming';
 import { getOuterRadiusM, type PlannedCheckpoint, type TimingPlan } from './timingPlan';
-import type { TimedPoint } from './types';
 import { getUnobservedAllowanceM } from './unobservedMovement';
 
 /** The share of a leg that must be covered where the course comes near its end more than once. */
@@ -36,17 +35,19 @@ export function createMatcher(): MatcherState {
   return { elapsedMsByOrder: [], legStartM: 0, approach: null };
 }
 
-/** GPS is cold at Start, so Start is passed at 0:00 if the first point can be reached from there. */
-export function startMatcher(firstPoint: TimedPoint, { checkpoints }: TimingPlan): MatcherState {
+/** GPS is cold at Start, so Start is passed at 0:00 if the track begins within reach of it. */
+function inferStartPassage(
+  { from, to, coveredM }: MeasuredStep,
+  { checkpoints }: TimingPlan,
+): PassageEstimate | null {
   const [start, next] = checkpoints;
   if (!start || !next) throw new RangeError('checkpoints must include Start and Finish');
-  const distanceM = getDistanceM(start, firstPoint);
-  const isReachable =
-    distanceM <= getOuterRadiusM(start) + getUnobservedAllowanceM(firstPoint.elapsedMs);
-  const isOnFirstLeg = distanceM < next.distanceFromStartM - start.distanceFromStartM;
-  if (!isReachable || !isOnFirstLeg) return createMatcher();
-  // Negation would give -0, which JSON does not preserve.
-  return { elapsedMsByOrder: [0], legStartM: 0 - distanceM, approach: null };
+  const gapM = getDistanceM(start, to);
+  const isTrackBeginning = from.t === to.t;
+  const isReachable = gapM <= getOuterRadiusM(start) + getUnobservedAllowanceM(to.elapsedMs);
+  const isOnFirstLeg = gapM < next.distanceFromStartM - start.distanceFromStartM;
+  if (!isTrackBeginning || !isReachable || !isOnFirstLeg) return null;
+  return { elapsedMs: 0, coveredM: coveredM - gapM, gapM, isFinal: true };
 }
 
 /** On laps and out-and-backs, tells the visit that is due from an earlier one by the distance run. */
@@ -99,6 +100,9 @@ export function advanceMatcher(
 ): MatcherState {
   const { checkpoints, finishDirection } = plan;
   const nextOrder = matcher.elapsedMsByOrder.length;
+  const startPassage = nextOrder === 0 ? inferStartPassage(step, plan) : null;
+  if (startPassage) return recordPassage(matcher, 0, startPassage);
+
   const leg = {
     fromM: checkpoints[Math.max(0, nextOrder - 1)]?.distanceFromStartM ?? 0,
     coveredM: step.coveredM - matcher.legStartM,

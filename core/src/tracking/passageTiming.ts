@@ -14,7 +14,7 @@ export interface MeasuredStep extends Step {
   coveredM: number;
   /** The speed over the last few seconds. */
   recentSpeedMps: number;
-  /** The speed over the window of the current pace. */
+  /** The speed over the 20 s before the step. */
   sustainedSpeedMps: number;
 }
 

@@ -1,12 +1,6 @@
 import { addPaceSample, getSampledSpeedMps, type PaceSample } from './currentPace';
 import { filterPoint, type FilterResult, type FilterState, flushFilter } from './filter';
-import {
-  advanceMatcher,
-  createMatcher,
-  flushMatcher,
-  type MatcherState,
-  startMatcher,
-} from './matcher';
+import { advanceMatcher, createMatcher, flushMatcher, type MatcherState } from './matcher';
 import {
   advanceOdometer,
   closeChord,
@@ -82,25 +76,19 @@ function reduceStep(state: TrackingState, step: Step, plan: TimingPlan | null): 
   if (!isRacing) return { ...state, odometer, paceSamples, gpsGapMs };
 
   const previousPoint = state.odometer.recentPoints.at(-1) ?? null;
-  const startedMatcher = previousPoint ? null : startMatcher(step.to, plan);
   const measuredStep = {
     ...step,
     coveredM,
     recentSpeedMps: getRecentSpeedMps(odometer),
-    sustainedSpeedMps: getSampledSpeedMps(paceSamples),
+    sustainedSpeedMps: getSampledSpeedMps(state.paceSamples),
   };
   return {
     ...state,
     odometer,
     paceSamples,
     gpsGapMs,
-    strictMatcher: advanceMatcher(startedMatcher ?? state.strictMatcher, measuredStep, plan, 0),
-    skippingMatcher: advanceMatcher(
-      startedMatcher ?? state.skippingMatcher,
-      measuredStep,
-      plan,
-      Infinity,
-    ),
+    strictMatcher: advanceMatcher(state.strictMatcher, measuredStep, plan, 0),
+    skippingMatcher: advanceMatcher(state.skippingMatcher, measuredStep, plan, Infinity),
     pausedMovementM: state.pausedMovementM + getPausedMovementM(previousPoint, step.to),
   };
 }

@@ -6,6 +6,7 @@ import {
   createRaceTiming,
   createTrace,
   finishTrace,
+  moveNorth,
   reduceTrace,
 } from '../../../test/trace';
 import { getRaceProgress } from '../../race';
@@ -44,6 +45,13 @@ test('ignores drift across the line after the runner has stopped on it', () => {
   ]);
 
   expect(getFinishSeconds(trace)).toBe(252);
+});
+
+test('leaves out a wait at the finish when the signal is lost for the last 80 m', () => {
+  const { segments, fixes } = createTrace(moveNorth(0, 1004), { standSeconds: 60 });
+  const receivedFixes = fixes.filter((_, second) => second <= 230 || second >= 295);
+
+  expect(getFinishSeconds({ segments, fixes: receivedFixes })).toBe(250);
 });
 
 test('counts a stop 24 m before the line', () => {

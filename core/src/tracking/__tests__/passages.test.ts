@@ -84,6 +84,12 @@ describe('Start', () => {
     expect(getPassageMs(trace, 0)).toBe(0);
   });
 
+  test('is passed at 0:00 when the first 20 fixes are 2 km off', () => {
+    const trace = addOutliers(createTrace(moveNorth(0, 200)), 0, 20, 2000);
+
+    expect(getPassageMs(trace, 0)).toBe(0);
+  });
+
   test('is missing when the run begins 500 m into the course', () => {
     expect(finishTrace(createTrace(moveNorth(500, 4000)), race).missingCheckpointOrders).toEqual([
       0,
