@@ -8,8 +8,6 @@ export default defineConfig({
     include: ['{core,server,dev,test}/**/*.test.ts'],
     // The default leaves one of two cores idle. The cap bounds the database connections.
     maxWorkers: Math.min(availableParallelism(), 4),
-    // Each file has a server and a database of its own, so the files can share loaded modules.
-    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
