@@ -1,16 +1,16 @@
-import NetInfo from '@react-native-community/netinfo';
+// NetInfo is not used, because it reads the Wi-Fi network's name, which Android reports as a use of location.
+import { addNetworkStateListener } from 'expo-network';
 
 import type { NetworkMonitor } from '../services/device/system';
 
-// On iOS the library otherwise polls a Google server, and the app contacts no third party.
-NetInfo.configure({ reachabilityShouldRun: () => false });
-
 export const network: NetworkMonitor = {
   onReconnect(listener) {
-    let wasConnected = true;
-    return NetInfo.addEventListener(({ isConnected }) => {
+    // Android sends no event after an offline launch until there is a connection.
+    let wasConnected = false;
+    const subscription = addNetworkStateListener(({ isConnected = false }) => {
       if (isConnected && !wasConnected) listener();
-      wasConnected = isConnected === true;
+      wasConnected = isConnected;
     });
+    return () => subscription.remove();
   },
 };
