@@ -57,6 +57,8 @@ export function createHttpClient({
         body: JSON.stringify(options.body),
         signal: controller.signal,
       });
+      // On Android, reading the body of a reply that was complete before the abort never settles.
+      if (controller.signal.aborted) throw new Error('The request was aborted');
       return { response, body: await readBody(response, options) };
     } catch (error) {
       throw new NetworkError(
