@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../device/storage';
+import { readJson } from '../runStorage/json';
 
 /** Keys with this prefix hold copies of server data, so a failure to read or write one is harmless. */
 export const CACHE_KEY_PREFIX = 'cache/';
@@ -7,12 +8,8 @@ export async function readCachedJson<Value>(
   storage: KeyValueStorage,
   cacheKey: string,
 ): Promise<Value | undefined> {
-  try {
-    const json = await storage.getItem(CACHE_KEY_PREFIX + cacheKey);
-    return json === null ? undefined : JSON.parse(json);
-  } catch {
-    return undefined;
-  }
+  const value = await readJson<Value>(storage, CACHE_KEY_PREFIX + cacheKey).catch(() => null);
+  return value ?? undefined;
 }
 
 export async function writeCachedJson(

@@ -6,6 +6,7 @@ import { type ApiClient, createApiClient } from '../api/apiClient';
 import type { Device } from '../device';
 import { createScopedStorage } from './createScopedStorage';
 import type { KeyValueStorage } from '../device/storage';
+import { readJson } from '../runStorage/json';
 
 const PROFILE_KEY = 'profile';
 
@@ -98,10 +99,10 @@ export function createSession(
     const credentialsJson = await credentialStore.readCredentials();
     if (credentialsJson === null) return { status: 'signedOut', account: null };
     const { userId, token }: Credentials = JSON.parse(credentialsJson);
-    const profileJson = await getAccountStorage(storage, userId).getItem(PROFILE_KEY);
+    const user = await readJson<User>(getAccountStorage(storage, userId), PROFILE_KEY);
     // The iOS keychain outlives an uninstall, and the profile does not.
-    if (profileJson === null) return { status: 'signedOut', account: null };
-    return createAccountState(JSON.parse(profileJson), token);
+    if (user === null) return { status: 'signedOut', account: null };
+    return createAccountState(user, token);
   }
 
   function requireAccount(): Account {

@@ -37,12 +37,6 @@ function filterRunIds(keys: readonly string[], runKey: string): string[] {
   return keys.filter((key) => key.endsWith(suffix)).map((key) => key.slice(0, -suffix.length));
 }
 
-function parseKeys(keys: readonly string[]): { runIds: string[]; deletedRunIds: string[] } {
-  const deletedRunIds = filterRunIds(keys, DELETION_KEY);
-  const runIds = filterRunIds(keys, RECORD_KEY).filter((id) => !deletedRunIds.includes(id));
-  return { runIds, deletedRunIds };
-}
-
 export function createRunRepository(deviceStorage: KeyValueStorage, userId: string): RunRepository {
   const storage = createScopedStorage(getAccountStorage(deviceStorage, userId), RUNS_KEY_PREFIX);
 
@@ -54,26 +48,29 @@ export function createRunRepository(deviceStorage: KeyValueStorage, userId: stri
     return readJson(getRunStorage(runId), RECORD_KEY);
   }
 
+  async function readRuns(keys: readonly string[]): Promise<StoredRuns> {
+    const deletedRunIds = filterRunIds(keys, DELETION_KEY);
+    const runIds = filterRunIds(keys, RECORD_KEY).filter((id) => !deletedRunIds.includes(id));
+    const records = (await Promise.all(runIds.map(readRecord)))
+      .filter((record) => record !== null)
+      .sort((first, second) => first.startedAt - second.startedAt);
+    return { records, deletedRunIds };
+  }
+
   return {
     getRunStorage,
     readRecord,
-    async listRuns() {
-      const { runIds, deletedRunIds } = parseKeys(await storage.getAllKeys());
-      const records = (await Promise.all(runIds.map(readRecord)))
-        .filter((record) => record !== null)
-        .sort((first, second) => first.startedAt - second.startedAt);
-      return { records, deletedRunIds };
-    },
+    listRuns: async () => readRuns(await storage.getAllKeys()),
     writeRecord: (record) => writeJson(getRunStorage(record.id), RECORD_KEY, record),
     removeRecord: (runId) => getRunStorage(runId).multiRemove([RECORD_KEY]),
     writeDeletionMark: (runId) => writeJson(getRunStorage(runId), DELETION_KEY, true),
     removeDeletionMark: (runId) => getRunStorage(runId).multiRemove([DELETION_KEY]),
     async removeOrphanedKeys() {
       const keys = await storage.getAllKeys();
-      const { runIds } = parseKeys(keys);
+      const { records } = await readRuns(keys);
       await storage.multiRemove(
         keys.filter(
-          (key) => !key.endsWith(DELETION_KEY) && !runIds.some((id) => key.startsWith(id)),
+          (key) => !key.endsWith(DELETION_KEY) && !records.some(({ id }) => key.startsWith(id)),
         ),
       );
     },

@@ -29,8 +29,8 @@ export async function updateCachedRuns(
   storage: KeyValueStorage,
   update: (runs: Run[]) => Run[],
 ): Promise<void> {
-  const json = (await storage.getItem(CACHE_KEY)) ?? '[]';
-  const runs = update(JSON.parse(json)).slice(0, MAX_RUN_COUNT).map(removeExpiredRoute);
-  const updatedJson = JSON.stringify(runs);
-  if (updatedJson !== json) await storage.setItem(CACHE_KEY, updatedJson);
+  const storedRuns = await readJson<Run[]>(storage, CACHE_KEY);
+  const updatedRuns = update(storedRuns ?? []).slice(0, MAX_RUN_COUNT);
+  const json = JSON.stringify(updatedRuns.map(removeExpiredRoute));
+  if (json !== JSON.stringify(storedRuns)) await storage.setItem(CACHE_KEY, json);
 }

@@ -3,7 +3,9 @@ import {
   createFixes,
   listRunKeys,
   listSeconds,
+  recordShortRun,
   selectServerPointSeconds,
+  selectServerRuns,
   startFreeRun,
   startShortRace,
   toSecond,
@@ -122,6 +124,49 @@ describe('a relaunch', () => {
     expect(await server.runSql('SELECT status, moving_seconds FROM runs')).toEqual([
       { status: 'finished', moving_seconds: 10 },
     ]);
+  });
+});
+
+describe('a corrupt stored value', () => {
+  function truncateValue({ storage }: Phone, keySuffix: string) {
+    const key = [...storage.items.keys()].find((candidate) => candidate.endsWith(keySuffix))!;
+    storage.items.set(key, storage.items.get(key)!.slice(0, 20));
+  }
+
+  test.each(['/record', '/points/0', '/upload'])(
+    'at %s of a queued run does not block the next run',
+    async (keySuffix) => {
+      const phone = await launchSignedInPhone({ hasUi: false });
+      phone.network.addFault({ type: 'serverError', path: '/finish' });
+      await recordShortRun(phone);
+      truncateValue(phone, keySuffix);
+      phone.network.clearFaults();
+      await phone.relaunchApp();
+
+      const { id } = await recordShortRun(phone);
+
+      expect(await selectServerRuns()).toContainEqual({ id, status: 'finished' });
+      expect(listRunKeys(phone)).toEqual([]);
+    },
+  );
+
+  test('in the cache of uploaded runs is removed by deleteTracks', async () => {
+    const phone = await launchSignedInPhone({ hasUi: false });
+    await recordShortRun(phone);
+    truncateValue(phone, '/uploadedRuns');
+
+    await phone.services.accountActions.deleteTracks();
+
+    expect(phone.storage.items.get(`${phone.user.id}/cache/uploadedRuns`)).toBe('[]');
+  });
+
+  test('in the profile leads to Sign-in', async () => {
+    const phone = await launchSignedInPhone({ hasUi: false });
+    truncateValue(phone, '/profile');
+
+    await phone.relaunchApp();
+
+    expect(phone.services.session.store.getState().status).toBe('signedOut');
   });
 });
 
