@@ -7,7 +7,7 @@ import {
 import { Platform } from 'react-native';
 
 import type { OperatingSystem } from '.';
-import type { TaskEvent } from './appProcess';
+import type { AppProcess, TaskEvent } from './appProcess';
 
 const APPROXIMATE_ACCURACY_M = 2000;
 const BALANCED_ACCURACY_M = 100;
@@ -47,9 +47,12 @@ export class Gps {
   /** Added to the timestamp of each fix. */
   clockOffsetMs = 0;
   refusesStart = false;
-  private serviceProcess: OperatingSystem['process'] | null = null;
+  private serviceProcess: AppProcess | null = null;
   private lastReportedFix: Fix | null = null;
   private isAutomaticallyPaused = false;
+  private hasLocationRequest = true;
+  /** `sLastTimestamp` in `LocationTaskConsumer.kt`. */
+  private readonly lastTimestampsByProcess = new WeakMap<AppProcess, number>();
 
   constructor(private readonly os: OperatingSystem) {}
 
@@ -68,6 +71,8 @@ export class Gps {
     this.registeredTasks.set(taskName, options);
     this.calls.push('start');
     this.isAutomaticallyPaused = false;
+    // Android cancels the previous request, and makes a new one only while Location is on.
+    this.hasLocationRequest = this.os.settings.isLocationEnabled;
     if (Platform.OS === 'android' && options.foregroundService)
       this.serviceProcess = this.os.process;
   }
@@ -87,9 +92,11 @@ export class Gps {
     if (Platform.OS === 'ios' && options.pausesUpdatesAutomatically !== false && stepM === 0) {
       this.isAutomaticallyPaused = true;
     }
-    if (this.isSuppressed(options, stepM)) return;
+    const timestamp = fix.t + this.clockOffsetMs;
+    if (this.isSuppressed(options, stepM, timestamp)) return;
 
     this.lastReportedFix = fix;
+    this.lastTimestampsByProcess.set(this.os.process, timestamp);
     this.deliverFixes([{ ...fix, accuracyM: this.getDegradedAccuracyM(options) ?? fix.accuracyM }]);
   }
 
@@ -117,10 +124,12 @@ export class Gps {
     return settings.hasBackgroundPermission ? null : 'Not authorized to use background location';
   }
 
-  private isSuppressed(options: LocationTaskOptions, stepM: number): boolean {
+  private isSuppressed(options: LocationTaskOptions, stepM: number, timestamp: number): boolean {
     const { accuracy = Accuracy.Balanced, distanceInterval = 0, foregroundService } = options;
     if (stepM < distanceInterval) return true;
     if (Platform.OS === 'ios') return this.isAutomaticallyPaused;
+    if (!this.hasLocationRequest) return true;
+    if (timestamp <= (this.lastTimestampsByProcess.get(this.os.process) ?? 0)) return true;
     const isThrottled = !foregroundService && this.os.process.appState !== 'active';
     return isThrottled || stepM < ANDROID_PRESET_STEPS_M[accuracy];
   }

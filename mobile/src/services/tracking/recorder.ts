@@ -51,12 +51,15 @@ export function createRecorder(context: RecorderContext): Recorder {
   }
 
   /** A task that the OS restored can lack its service, and no call tells whether it does. */
-  async function restartGps(run: ActiveRun): Promise<ActiveRun> {
+  async function restartGps(previous: ActiveRun): Promise<ActiveRun> {
+    const run = await refreshAccess(previous);
+    // While Location is off, Android's start cancels the current request and makes no new one.
+    if (run.access.locationIssue === 'servicesDisabled') return run;
     if (run.record.status !== 'finished' && !run.interruption) {
       // A refusal never ends the run: the screen shows the access issue or the age of the last fix.
       await device.location.startUpdates().catch(() => {});
     }
-    return refreshAccess(run);
+    return run;
   }
 
   async function recoverRun(run: ActiveRun): Promise<ActiveRun> {

@@ -2,6 +2,9 @@ import type { Fix } from '@chipless/core';
 
 import type { ClockOffsets } from '../runStorage/runRecord';
 
+/** A smaller difference between the device clock and the monotonic clock may be drift. */
+const MIN_STEP_MS = 1000;
+
 /** A smaller difference between a fix and the device clock may be delivery latency. */
 const MAX_SKEW_MS = 60_000;
 
@@ -13,6 +16,12 @@ const MAX_LAG_SPREAD_MS = 2000;
 /** Ten minutes of fixes, which bounds memory when no offset is ever confirmed. */
 const MAX_HELD_FIX_COUNT = 600;
 
+export interface ClockReading {
+  deviceMs: number;
+  /** Never steps, but can stop while the phone sleeps, so it gives a lower bound of elapsed time. */
+  monotonicMs: number;
+}
+
 /** How far the newest fix of one delivery was behind the run's time. */
 interface LagSample {
   fixT: number;
@@ -23,6 +32,8 @@ interface LagSample {
 export interface RunClock {
   offsets: ClockOffsets;
   nowMs: number;
+  /** The monotonic clock at `nowMs`; null before the first reading of this process. */
+  monotonicMs: number | null;
   /** The time of the newest plausible fix, also during a pause. */
   lastFixT: number;
   /** How far the device clock has stepped back since the last delivery. */
@@ -38,6 +49,7 @@ export function createRunClock(offsets: ClockOffsets, earliestMs: number): RunCl
   return {
     offsets,
     nowMs: earliestMs,
+    monotonicMs: null,
     lastFixT: 0,
     recentStepMs: 0,
     lagSamples: [],
@@ -45,12 +57,20 @@ export function createRunClock(offsets: ClockOffsets, earliestMs: number): RunCl
   };
 }
 
-export function advanceClock(clock: RunClock, deviceNowMs: number): RunClock {
+/**
+ * After a step back, expo-location withholds fixes until their timestamps have caught up. The device
+ * clock has then caught up too, so only the monotonic clock shows the step.
+ */
+export function advanceClock(clock: RunClock, { deviceMs, monotonicMs }: ClockReading): RunClock {
   const { offsets } = clock;
-  const stepMs = clock.nowMs - (deviceNowMs + offsets.deviceMs);
-  if (stepMs <= 0) return { ...clock, nowMs: deviceNowMs + offsets.deviceMs };
+  const nowMs = deviceMs + offsets.deviceMs;
+  const minNowMs = clock.nowMs + Math.round(monotonicMs - (clock.monotonicMs ?? monotonicMs));
+  const stepMs = minNowMs - nowMs;
+  if (stepMs < MIN_STEP_MS) return { ...clock, nowMs: Math.max(nowMs, clock.nowMs), monotonicMs };
   return {
     ...clock,
+    nowMs: minNowMs,
+    monotonicMs,
     offsets: { ...offsets, deviceMs: offsets.deviceMs + stepMs },
     recentStepMs: clock.recentStepMs + stepMs,
   };

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type ActiveRun, readActiveRun, replaceClock, toOpenRun } from './activeRun';
-import { advanceClock } from './runClock';
+import { advanceClock, type ClockReading } from './runClock';
 import { completeRunIfDue } from './runLifecycle';
 import type { RecorderContext, RecorderState } from './types';
 import { createRunRepository } from '../runStorage/runRepository';
@@ -28,7 +28,7 @@ export function createSerialWriter({
 }: RecorderContext): SerialWriter {
   const store = createStore<RecorderState>(() => ({ status: 'loading', run: null }));
   const mutex = new Mutex();
-  const pendingUpdates: { update: RunUpdate; deviceNowMs: number }[] = [];
+  const pendingUpdates: { update: RunUpdate; reading: ClockReading }[] = [];
   let run: ActiveRun | null = null;
   let loadedUserId: string | null = null;
 
@@ -41,9 +41,9 @@ export function createSerialWriter({
     loadedUserId = userId;
   }
 
-  async function applyUpdate(update: RunUpdate, deviceNowMs: number): Promise<void> {
+  async function applyUpdate(update: RunUpdate, reading: ClockReading): Promise<void> {
     const previousRecord = run?.record;
-    const updatedRun = await update(run && replaceClock(run, advanceClock(run.clock, deviceNowMs)));
+    const updatedRun = await update(run && replaceClock(run, advanceClock(run.clock, reading)));
     const nextRun = updatedRun && completeRunIfDue(updatedRun);
     // A new run has stored its own record, before it started GPS.
     if (previousRecord && nextRun && nextRun.record !== previousRecord) {
@@ -68,8 +68,8 @@ export function createSerialWriter({
       return;
     }
     if (storage.hasWriteFailure()) await storage.flushChanges().catch(() => {});
-    for (const { update, deviceNowMs } of pendingUpdates.splice(0)) {
-      await applyUpdate(update, deviceNowMs);
+    for (const { update, reading } of pendingUpdates.splice(0)) {
+      await applyUpdate(update, reading);
     }
     store.setState({ status: 'ready', run: run && toOpenRun(run, storage.hasWriteFailure()) });
   }
@@ -77,9 +77,9 @@ export function createSerialWriter({
   return {
     store,
     enqueueUpdate(update) {
-      const deviceNowMs = Date.now();
+      const reading = { deviceMs: Date.now(), monotonicMs: performance.now() };
       return mutex.runExclusive(() => {
-        pendingUpdates.push({ update, deviceNowMs });
+        pendingUpdates.push({ update, reading });
         return applyPendingUpdates();
       });
     },

@@ -1,6 +1,7 @@
 import { setImmediate as waitForMacrotask } from 'node:timers/promises';
 
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '@chipless/core';
+import { Platform } from 'react-native';
 
 import {
   createFix,
@@ -187,17 +188,20 @@ describe('the fix clock', () => {
 
 describe('a device clock that steps back', () => {
   test.each([
-    ['1 h', 'device', MS_PER_HOUR],
+    // Android delivers no fix until the timestamps have caught up, which is after this race.
+    ...(Platform.OS === 'ios' ? [['1 h', 'device', MS_PER_HOUR] as const] : []),
     ['1 h', 'satellite', MS_PER_HOUR],
     ['20 s', 'device', 20 * MS_PER_SECOND],
     ['20 s', 'satellite', 20 * MS_PER_SECOND],
   ])(
     'by %s, with fixes in %s time, does not change the race time',
     async (_name, source, stepMs) => {
+      const monotonicClock = jest.spyOn(performance, 'now').mockImplementation(() => Date.now());
       const { phone } = await startShortRace();
       await phone.replayFixes(createFixes(0, 60));
 
       setTime(Date.now() - stepMs);
+      monotonicClock.mockImplementation(() => Date.now() + stepMs);
       if (source === 'satellite') phone.gps.clockOffsetMs = stepMs;
       await phone.replayFixes(createFixes(60, 155).map((fix) => ({ ...fix, t: fix.t - stepMs })));
 

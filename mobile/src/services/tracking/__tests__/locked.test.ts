@@ -83,6 +83,17 @@ test('starts a task that the OS restored again on return to the foreground', asy
   expect(phone.gps.hasForegroundService).toBe(Platform.OS === 'android');
 });
 
+test('records again when Location is switched back on with no return to the foreground', async () => {
+  const phone = await startFreeRun();
+  await phone.changeSettings({ isLocationEnabled: false });
+
+  phone.settings.isLocationEnabled = true;
+  await phone.lockScreen();
+  await phone.replayFixes(createFixes(0, 15));
+
+  expect(await selectServerPointSeconds()).toEqual(listSeconds(0, 15));
+});
+
 test('keeps recording after the runner has stood still', async () => {
   const phone = await startFreeRun();
   await phone.lockScreen();
