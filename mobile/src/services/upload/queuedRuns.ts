@@ -8,18 +8,36 @@ import {
 
 import type { QueuedRun, UploadQueueState } from './types';
 import { readUploadProgress } from './uploadProgress';
+import type { KeyValueStorage } from '../device/storage';
 import { readPoints } from '../runStorage/pointLog';
+import type { RunRecord } from '../runStorage/runRecord';
 import type { RunRepository } from '../runStorage/runRepository';
 import { readTrack } from '../tracking/track';
+import type { RunRace } from '../tracking/types';
+
+type Verdict = ReturnType<typeof judgeEndedRun> & { race: RunRace | null };
+
+async function judgeQueuedRun(storage: KeyValueStorage, record: RunRecord): Promise<Verdict> {
+  const { tracking } = await readTrack(storage, record);
+  const { source, segments, distanceM: importedDistanceM = null } = record;
+  const race = isImportWithoutRoute(source, tracking) ? null : record.race;
+  return { ...judgeEndedRun(tracking, { source, segments, race, importedDistanceM }), race };
+}
+
+async function readQueueEntry(storage: KeyValueStorage, record: RunRecord): Promise<QueuedRun> {
+  const { id, startedAt, race, sourceId = null } = record;
+  const { failureMessage } = await readUploadProgress(storage);
+  const hasResult = race !== null && (await judgeQueuedRun(storage, record)).status === 'submitted';
+  return { id, startedAt, sourceId, failureMessage, finishedRaceId: hasResult ? race.id : null };
+}
 
 export async function readQueueState(repository: RunRepository): Promise<UploadQueueState> {
   const { records, deletedRunIds } = await repository.listRuns();
-  const runs: QueuedRun[] = [];
-  for (const { id, status, startedAt, sourceId = null } of records) {
-    if (status !== 'finished') continue;
-    const { failureMessage } = await readUploadProgress(repository.getRunStorage(id));
-    runs.push({ id, startedAt, sourceId, failureMessage });
-  }
+  const runs = await Promise.all(
+    records
+      .filter(({ status }) => status === 'finished')
+      .map((record) => readQueueEntry(repository.getRunStorage(record.id), record)),
+  );
   return { runs, deletedRunIds };
 }
 
@@ -32,16 +50,9 @@ export async function computeQueuedRun(
   if (record?.status !== 'finished') return null;
 
   const storage = repository.getRunStorage(runId);
-  const { tracking } = await readTrack(storage, record);
+  const { status, outcome, race } = await judgeQueuedRun(storage, record);
   const route = createRoute((await readPoints(storage)).points);
-  const { source, startedAt, segments, distanceM: importedDistanceM = null } = record;
-  const race = isImportWithoutRoute(source, tracking) ? null : record.race;
-  const { status, outcome } = judgeEndedRun(tracking, {
-    source,
-    segments,
-    race,
-    importedDistanceM,
-  });
+  const { source, startedAt, segments } = record;
   const endedAt = segments.at(-1)?.endedAt ?? startedAt;
   return {
     ...outcome,

@@ -11,6 +11,8 @@ export interface QueuedRun {
   sourceId: string | null;
   /** The API's message when it refused the run; null while the run waits or uploads. */
   failureMessage: string | null;
+  /** The run's race, when the phone's own verdict is a valid result. */
+  finishedRaceId: string | null;
 }
 
 export interface ImportedRun {
