@@ -44,5 +44,5 @@ export const nativeDevice: Device = {
   // The app has no push vendor, so there is no token and no message.
   push: { register: async () => null, onMessage: () => () => {} },
   DateTimePicker,
-  TileMap: mapboxToken ? createTileMap(mapboxToken) : null,
+  TileMap: createTileMap(mapboxToken),
 };

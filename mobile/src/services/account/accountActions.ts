@@ -1,11 +1,11 @@
 import type { SignInReply } from '@chipless/core';
 
 import { CACHE_KEY_PREFIX } from './cache';
-import { createScopedStorage } from './createScopedStorage';
 import { type Account, getAccountStorage, type Session } from './session';
 import { ApiError, NetworkError } from '../api/errors';
 import type { Device } from '../device';
 import type { BufferedStorage } from '../runStorage/bufferedStorage';
+import { createScopedStorage } from '../storage/createScopedStorage';
 import type { Recorder } from '../tracking/types';
 import { RefusedUploadError } from '../upload/errors';
 import type { UploadController } from '../upload/types';

@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../device/storage';
-import { readJson } from '../runStorage/json';
+import { readJson } from '../storage/json';
 
 /** Keys with this prefix hold copies of server data, so a failure to read or write one is harmless. */
 export const CACHE_KEY_PREFIX = 'cache/';

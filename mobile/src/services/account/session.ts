@@ -4,9 +4,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type ApiClient, createApiClient } from '../api/apiClient';
 import type { Device } from '../device';
-import { createScopedStorage } from './createScopedStorage';
 import type { KeyValueStorage } from '../device/storage';
-import { readJson } from '../runStorage/json';
+import { createScopedStorage } from '../storage/createScopedStorage';
+import { readJson } from '../storage/json';
 
 const PROFILE_KEY = 'profile';
 
@@ -157,10 +157,9 @@ export function createSession(
     async refreshUser() {
       const { api, user: cachedUser } = requireAccount();
       const user = await api.getUser();
-      // A slow reply must not undo an update, such as a withdrawal of consent, that overtook it.
-      const isOvertaken = store.getState().account?.user !== cachedUser;
-      if (!isOvertaken && JSON.stringify(user) !== JSON.stringify(cachedUser))
-        await replaceUser(user);
+      // A slow reply must not undo an update, such as a withdrawal of consent, that completed first.
+      const isStale = store.getState().account?.user !== cachedUser;
+      if (!isStale && JSON.stringify(user) !== JSON.stringify(cachedUser)) await replaceUser(user);
     },
   };
 }

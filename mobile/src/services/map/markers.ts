@@ -52,14 +52,14 @@ export function layOutMarkers(
     ...numberedMarkers.filter(({ order }) => order === selectedOrder),
     ...markersInView.filter(({ kind }) => kind !== 'numbered'),
   ];
-  const hasRoom = (candidate: Marker, minSeparation: number): boolean =>
+  const isSeparated = (candidate: Marker, minSeparation: number): boolean =>
     markers.every((marker) => getSeparation(marker, candidate) >= minSeparation);
 
   for (const candidate of numberedMarkers) {
-    if (hasRoom(candidate, MIN_NUMBERED_SEPARATION)) markers.push(candidate);
+    if (isSeparated(candidate, MIN_NUMBERED_SEPARATION)) markers.push(candidate);
   }
   for (const candidate of numberedMarkers) {
-    if (hasRoom(candidate, MIN_DOT_SEPARATION)) markers.push({ ...candidate, kind: 'dot' });
+    if (isSeparated(candidate, MIN_DOT_SEPARATION)) markers.push({ ...candidate, kind: 'dot' });
   }
   return markers.reverse();
 }

@@ -1,8 +1,8 @@
 import type { Race, RaceSummary } from '@chipless/core';
 
 import { CACHE_KEY_PREFIX, readCachedJson, writeCachedJson } from '../account/cache';
-import { createScopedStorage } from '../account/createScopedStorage';
 import type { Query, QueryContext } from '../api/query';
+import { createScopedStorage } from '../storage/createScopedStorage';
 
 const RACE_KEY_PREFIX = 'race/';
 

@@ -1,9 +1,9 @@
 import type { TrackPoint } from '@chipless/core';
 
-import { readJson, writeJson } from './json';
 import { decodePoints, encodePoint, type PointTuple } from './pointCodec';
-import { createScopedStorage } from '../account/createScopedStorage';
 import type { KeyValueStorage } from '../device/storage';
+import { createScopedStorage } from '../storage/createScopedStorage';
+import { readJson, writeJson } from '../storage/json';
 
 const CHUNK_KEY_PREFIX = 'points/';
 

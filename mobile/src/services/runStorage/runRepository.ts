@@ -1,8 +1,8 @@
-import { readJson, writeJson } from './json';
 import type { RunRecord } from './runRecord';
-import { createScopedStorage } from '../account/createScopedStorage';
 import { getAccountStorage } from '../account/session';
 import type { KeyValueStorage } from '../device/storage';
+import { createScopedStorage } from '../storage/createScopedStorage';
+import { readJson, writeJson } from '../storage/json';
 
 /** Queued runs outlive app updates. A new format needs a new version and a reader for this one. */
 const RUNS_KEY_PREFIX = 'runs/v1/';

@@ -1,10 +1,6 @@
-import {
-  getDistanceM,
-  type LinePosition,
-  simplifyLine,
-  toLinePosition,
-  type TrackPoint,
-} from '@chipless/core';
+import { getDistanceM, type LinePosition, toLinePosition, type TrackPoint } from '@chipless/core';
+
+import { simplifyLines } from '../map/lines';
 
 /** Further than a stationary receiver drifts, and about 4 s of running between redraws. */
 const MIN_SPACING_M = 15;
@@ -23,9 +19,8 @@ export function createLiveRoute(): LiveRoute {
 }
 
 function limitPositionCount(lines: LinePosition[][]): LinePosition[][] {
-  const positionCount = lines.reduce((count, line) => count + line.length, 0);
-  if (positionCount <= MAX_POSITION_COUNT) return lines;
-  return lines.map((line) => simplifyLine(line, Math.floor(line.length / 2)));
+  if (lines.flat().length <= MAX_POSITION_COUNT) return lines;
+  return simplifyLines(lines, MAX_POSITION_COUNT / 2);
 }
 
 /** Returns `route` itself when `point` adds nothing to it. */

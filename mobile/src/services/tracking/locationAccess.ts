@@ -3,18 +3,18 @@ import type { StartFailure, StartOptions, TrackingDevice } from './types';
 import type { LocationGateway } from '../device/location';
 import type { AppLifecycle } from '../device/system';
 
-const HAS_ASKED_KEY = 'hasAskedOptionalPermissions';
+const HAS_REQUESTED_KEY = 'hasRequestedOptionalPermissions';
 
 /** After a longer wait the user has left the app, and would not expect a run to start on return. */
 const MAX_FOREGROUND_WAIT_MS = 10_000;
 
-/** Asks once for each install. No answer and no failure here blocks Start. */
+/** Prompts once for each install. No answer and no failure here blocks Start. */
 async function requestOptionalPermissions(
   { location, storage }: TrackingDevice,
   { explainBackgroundPermission }: StartOptions,
 ): Promise<void> {
-  if ((await storage.getItem(HAS_ASKED_KEY)) !== null) return;
-  await storage.setItem(HAS_ASKED_KEY, 'true');
+  if ((await storage.getItem(HAS_REQUESTED_KEY)) !== null) return;
+  await storage.setItem(HAS_REQUESTED_KEY, 'true');
   await location.requestNotificationPermission();
   if (await location.hasBackgroundPermission()) return;
   if (await explainBackgroundPermission()) await location.requestBackgroundPermission();

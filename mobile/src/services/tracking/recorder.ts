@@ -71,7 +71,7 @@ export function createRecorder(context: RecorderContext): Recorder {
     return restartGps(completeRunIfDue(detectInterruption(run)));
   }
 
-  function announcePassage(previous: ActiveRun, { record, track }: ActiveRun): void {
+  function handleNewPassage(previous: ActiveRun, { record, track }: ActiveRun): void {
     if (!record.race || !hasNewPassage(previous.track.tracking, track.tracking)) return;
     uploads.requestUpload();
     const feedback = getPassageFeedback(previous.track.tracking, track.tracking, record.race.plan);
@@ -80,7 +80,7 @@ export function createRecorder(context: RecorderContext): Recorder {
 
   async function handleDelivery(previous: ActiveRun, fixes: Fix[]): Promise<ActiveRun> {
     const run = await recordFixes(previous, fixes);
-    announcePassage(previous, run);
+    handleNewPassage(previous, run);
     uploads.checkDeadlines();
     // An error event can mean that access was lost, and a fix that it is back.
     return fixes.length === 0 || run.access.locationIssue ? refreshAccess(run) : run;

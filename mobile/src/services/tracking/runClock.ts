@@ -14,7 +14,7 @@ const MIN_SAMPLE_SPAN_MS = 5000;
 const MAX_LAG_SPREAD_MS = 2000;
 
 /** Ten minutes of fixes, which bounds memory when no offset is ever confirmed. */
-const MAX_HELD_FIX_COUNT = 600;
+const MAX_BUFFERED_FIX_COUNT = 600;
 
 export interface ClockReading {
   deviceMs: number;
@@ -41,7 +41,7 @@ export interface RunClock {
   /** Consecutive deliveries that agree on a lag of more than `MAX_SKEW_MS`. */
   lagSamples: LagSample[];
   /** Fixes whose time is impossible, with their own timestamps, kept until an offset explains them. */
-  heldFixes: Fix[];
+  bufferedFixes: Fix[];
 }
 
 /** `earliestMs` is the latest time that the run is known to have reached. */
@@ -53,7 +53,7 @@ export function createRunClock(offsets: ClockOffsets, earliestMs: number): RunCl
     lastFixT: 0,
     recentStepMs: 0,
     lagSamples: [],
-    heldFixes: [],
+    bufferedFixes: [],
   };
 }
 
@@ -77,7 +77,7 @@ export function advanceClock(clock: RunClock, { deviceMs, monotonicMs }: ClockRe
 }
 
 /** The time of a tap. It is never before a stored point, even when the fix clock is slightly ahead. */
-export function getTapTime({ nowMs, lastFixT }: RunClock): number {
+export function getTapT({ nowMs, lastFixT }: RunClock): number {
   return Math.max(nowMs, lastFixT);
 }
 
@@ -123,8 +123,8 @@ function shiftFixes(clock: RunClock, fixes: Fix[], earliestT: number): Fix[] {
 }
 
 /**
- * Converts one delivery to the run's time. Fixes before `earliestT` or far in the future are held
- * back, and returned with the delivery that confirms an offset of the fix clock.
+ * Converts one delivery to the run's time. Fixes before `earliestT` or far in the future are
+ * buffered, and returned with the delivery that confirms an offset of the fix clock.
  */
 export function correctFixTimes(
   previous: RunClock,
@@ -141,12 +141,14 @@ export function correctFixTimes(
   if (confirmedLagMs !== null) {
     clock = addFixOffset(clock, confirmedLagMs);
     lagSamples = [];
-    candidateFixes = [...clock.heldFixes, ...deliveredFixes];
+    candidateFixes = [...clock.bufferedFixes, ...deliveredFixes];
   }
 
   const fixes = shiftFixes(clock, candidateFixes, earliestT);
-  const heldFixes =
-    fixes.length > 0 ? [] : [...clock.heldFixes, ...deliveredFixes].slice(-MAX_HELD_FIX_COUNT);
+  const bufferedFixes =
+    fixes.length > 0
+      ? []
+      : [...clock.bufferedFixes, ...deliveredFixes].slice(-MAX_BUFFERED_FIX_COUNT);
   const lastFixT = Math.max(clock.lastFixT, getNewestT(fixes));
-  return { clock: { ...clock, lastFixT, lagSamples, heldFixes }, fixes };
+  return { clock: { ...clock, lastFixT, lagSamples, bufferedFixes }, fixes };
 }

@@ -1,7 +1,7 @@
 import { MAX_RUN_DURATION_MS, MAX_SEGMENT_COUNT, MS_PER_MINUTE } from '@chipless/core';
 
 import type { ActiveRun } from './activeRun';
-import { getTapTime } from './runClock';
+import { getTapT } from './runClock';
 import type { RunRecord } from '../runStorage/runRecord';
 
 /** Stopping GPS discards the fixes that the OS has not delivered yet, so Finish waits for them. */
@@ -29,7 +29,7 @@ export function hasRecentActivity(run: ActiveRun): boolean {
 }
 
 function getBoundT(run: ActiveRun): number {
-  return Math.min(getTapTime(run.clock), getExpiryT(run));
+  return Math.min(getTapT(run.clock), getExpiryT(run));
 }
 
 /** An interrupted run ends at its last point, and any other at the tap. */

@@ -53,8 +53,9 @@ export function createSerialWriter({
     const isFinished = nextRun?.record.status === 'finished';
     run = isFinished ? null : nextRun;
     // If stopping fails, the next fix leads here again.
-    if (!run || run.interruption === 'confirmed')
+    if (!run || run.interruption === 'confirmed') {
       await device.location.stopUpdates().catch(() => {});
+    }
 
     if (isFinished) await uploads.refreshQueue();
     else if (run && run.record.segments !== previousRecord?.segments) uploads.requestUpload();

@@ -10,7 +10,6 @@ import {
 
 import { createLiveRoute, extendLiveRoute, type LiveRoute } from './liveRoute';
 import type { KeyValueStorage } from '../device/storage';
-import { readJson, writeJson } from '../runStorage/json';
 import {
   appendPoints,
   createLogTail,
@@ -20,6 +19,7 @@ import {
   readPoints,
 } from '../runStorage/pointLog';
 import type { RunRecord } from '../runStorage/runRecord';
+import { readJson, writeJson } from '../storage/json';
 
 const SNAPSHOT_KEY = 'snapshot';
 

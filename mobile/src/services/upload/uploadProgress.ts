@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../device/storage';
-import { readJson, writeJson } from '../runStorage/json';
+import { readJson, writeJson } from '../storage/json';
 
 const PROGRESS_KEY = 'upload';
 

@@ -28,7 +28,7 @@ export function createUploadQueue({
   storage,
 }: UploadQueueContext): UploadController {
   const store = createStore<UploadQueueState>(() => EMPTY_STATE);
-  const scheduler = createUploadScheduler(uploadPending);
+  const scheduler = createUploadScheduler(uploadPendingRuns);
   const uploadListeners = new Set<() => void>();
   /** Guards the operations that span several keys. It is never held during a request. */
   const mutex = new Mutex();
@@ -94,7 +94,7 @@ export function createUploadQueue({
     return writeUploadProgress(runStorage, { ...INITIAL_PROGRESS, failureMessage });
   }
 
-  async function uploadPending(createSignal: CreateSignal): Promise<void> {
+  async function uploadPendingRuns(createSignal: CreateSignal): Promise<void> {
     try {
       const { status, account } = await session.restoreSession();
       if (status !== 'signedIn') return;

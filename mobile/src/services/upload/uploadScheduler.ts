@@ -26,11 +26,11 @@ function hasElapsed(sinceMs: number, durationMs: number): boolean {
 }
 
 /**
- * Decides when `uploadPending` runs, one pass at a time. Timers freeze while the screen is locked,
+ * Decides when `uploadPendingRuns` runs, one pass at a time. Timers freeze while the screen is locked,
  * so each deadline is also a timestamp that `checkDeadlines` compares with the clock.
  */
 export function createUploadScheduler(
-  uploadPending: (createSignal: CreateSignal) => Promise<void>,
+  uploadPendingRuns: (createSignal: CreateSignal) => Promise<void>,
 ): UploadScheduler {
   const mutex = new Mutex();
   let queuedPass: Promise<void> | null = null;
@@ -59,7 +59,7 @@ export function createUploadScheduler(
       clearTimeout(retryTimeoutId);
       nextPass = { sinceMs: Date.now(), delayMs: UPLOAD_INTERVAL_MS };
       try {
-        await uploadPending(createSignal);
+        await uploadPendingRuns(createSignal);
         failureCount = 0;
       } catch (error) {
         scheduleRetry();

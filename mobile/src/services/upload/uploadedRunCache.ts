@@ -2,7 +2,7 @@ import type { Run } from '@chipless/core';
 
 import { CACHE_KEY_PREFIX } from '../account/cache';
 import type { KeyValueStorage } from '../device/storage';
-import { readJson } from '../runStorage/json';
+import { readJson } from '../storage/json';
 
 const CACHE_KEY = `${CACHE_KEY_PREFIX}uploadedRuns`;
 
