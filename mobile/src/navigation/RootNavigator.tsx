@@ -2,8 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { type NavigationStage, StackNavigator } from './StackNavigator';
-import { useNavigationTheme } from './useNavigationTheme';
 import { PushBanner } from '../components/push/PushBanner';
+import { useNavigationTheme } from '../hooks/useNavigationTheme';
 import { AccountContext, useSessionState } from '../hooks/useSession';
 import { LaunchScreen } from '../screens/auth/LaunchScreen';
 import type { SessionState } from '../services/account/session';

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { TabNavigator } from './TabNavigator';
 import type { StackRoutes } from './types';
+import { ConsentScreen } from '../screens/auth/ConsentScreen';
 import { OnboardingScreen } from '../screens/auth/OnboardingScreen';
+import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { CreateChallengeScreen } from '../screens/organizer/CreateChallengeScreen';
 import { CreateRaceScreen } from '../screens/organizer/CreateRaceScreen';
@@ -40,10 +42,16 @@ export function StackNavigator({ stage }: { stage: NavigationStage }): ReactNode
       })}
     >
       {(stage === 'signedOut' || stage === 'expired') && (
-        <Stack.Screen name="SignIn" component={SignInScreen} options={NO_HEADER} />
+        <Stack.Group screenOptions={NO_HEADER}>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+        </Stack.Group>
       )}
       {stage === 'firstUse' && (
-        <Stack.Screen name="Onboarding" component={OnboardingScreen} options={NO_HEADER} />
+        <Stack.Group screenOptions={NO_HEADER}>
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen name="Consent" component={ConsentScreen} />
+        </Stack.Group>
       )}
       {stage === 'signedIn' && (
         <Stack.Group>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TabBar } from './TabBar';
 import type { TabRoutes } from './types';
-import { useOpenRunRedirect } from './useOpenRunRedirect';
+import { useOpenRunRedirect } from '../hooks/useOpenRunRedirect';
 import { ChallengesScreen } from '../screens/challenges/ChallengesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';

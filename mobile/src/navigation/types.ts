@@ -1,3 +1,4 @@
+import type { Role } from '@chipless/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -10,7 +11,10 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   SignIn: undefined;
+  SignInCode: { email: string };
   Onboarding: undefined;
+  /** The answers of Onboarding, which are saved together with the consent. */
+  Consent: { displayName: string; roles: Role[] };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   RaceDetail: { raceId: string };
   /** `ownBib` marks the viewer's row. */

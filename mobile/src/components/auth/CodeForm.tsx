@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '../../hooks/useAction';
+import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
-import { useForm } from '../form/useForm';
 import { Button, Card, ErrorNotice, Input, Notice, Text } from '../ui';
 
 export function CodeForm({ email, onBack }: { email: string; onBack: () => void }): ReactNode {

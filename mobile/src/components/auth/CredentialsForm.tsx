@@ -4,57 +4,53 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { useAction } from '../../hooks/useAction';
+import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
-import { useValidation } from '../../hooks/useValidation';
 import { Button, Card, ErrorNotice, Input, Text } from '../ui';
+
+const passwordFormSchema = loginSchema.pick({ password: true });
 
 type SignInMethod = 'password' | 'code';
 
 interface CredentialsFormProps {
-  email: string;
-  onEmailChange: (email: string) => void;
+  initialEmail: string;
   /** Receives the normalized address. */
   onCodeSent: (email: string) => void;
 }
 
-export function CredentialsForm({
-  email,
-  onEmailChange,
-  onCodeSent,
-}: CredentialsFormProps): ReactNode {
+export function CredentialsForm({ initialEmail, onCodeSent }: CredentialsFormProps): ReactNode {
   const { t } = useTranslation();
   const { session, accountActions } = useServices();
-  const [password, setPassword] = useState('');
+  // Two forms, because a request for a code needs no password.
+  const emailForm = useForm(requestCodeSchema, () => ({ email: initialEmail }));
+  const passwordForm = useForm(passwordFormSchema, () => ({ password: '' }));
   const [method, setMethod] = useState<SignInMethod>('password');
   const passwordInputRef = useRef<TextInput>(null);
-  const loginValidation = useValidation(loginSchema);
-  const codeValidation = useValidation(requestCodeSchema);
-  const { fieldErrors } = method === 'password' ? loginValidation : codeValidation;
 
   async function submitPassword(): Promise<void> {
-    const request = loginValidation.validateInput({ email, password });
-    if (request) await accountActions.signIn(await session.anonymousApi.verifyPassword(request));
+    const email = emailForm.validateValues()?.email;
+    const password = passwordForm.validateValues()?.password;
+    if (!email || !password) return;
+    await accountActions.signIn(await session.anonymousApi.verifyPassword({ email, password }));
   }
 
-  async function requestCode(): Promise<void> {
-    const request = codeValidation.validateInput({ email });
-    if (!request) return;
-    await session.anonymousApi.requestCode(request.email);
-    onCodeSent(request.email);
+  async function requestCode({ email }: { email: string }): Promise<void> {
+    await session.anonymousApi.requestCode(email);
+    onCodeSent(email);
   }
 
   const submission = useAction((selectedMethod: SignInMethod) => {
     setMethod(selectedMethod);
-    return selectedMethod === 'password' ? submitPassword() : requestCode();
+    return selectedMethod === 'password' ? submitPassword() : emailForm.submitValues(requestCode);
   });
 
   return (
     <Card>
       <Input
         label={t('auth.email')}
-        value={email}
-        onChangeText={onEmailChange}
-        error={fieldErrors.email}
+        value={emailForm.values.email}
+        onChangeText={(email) => emailForm.changeValues({ email })}
+        error={emailForm.fieldErrors.email}
         inputMode="email"
         autoComplete="email"
         textContentType="username"
@@ -67,9 +63,9 @@ export function CredentialsForm({
       <Input
         ref={passwordInputRef}
         label={t('auth.password')}
-        value={password}
-        onChangeText={setPassword}
-        error={fieldErrors.password}
+        value={passwordForm.values.password}
+        onChangeText={(password) => passwordForm.changeValues({ password })}
+        error={passwordForm.fieldErrors.password}
         secureTextEntry
         autoComplete="current-password"
         autoCapitalize="none"

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MapCanvas } from './MapCanvas';
 import { MarkerLayer } from './MarkerLayer';
 import { RouteLine } from './RouteLine';
-import { useFittedCamera } from './useFittedCamera';
+import { useFittedCamera } from '../../hooks/useFittedCamera';
 import { layOutMarkers } from '../../services/map/markers';
 import { useColors } from '../../theme';
 

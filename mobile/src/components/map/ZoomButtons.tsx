@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Zoom } from './useZoom';
+import type { Zoom } from '../../hooks/useZoom';
 import { radius, space } from '../../theme';
 import { Card, IconButton } from '../ui';
 

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useForm } from '../../hooks/useForm';
 import {
   createCategoryFormSchema,
   EMPTY_CATEGORY_VALUES,
   getCategoryValues,
 } from '../../services/organizer/categoryForm';
 import { space } from '../../theme';
-import { useForm } from '../form/useForm';
 import { ChoiceGroup, FormDialog, Input } from '../ui';
 
 interface CategoryDialogProps {

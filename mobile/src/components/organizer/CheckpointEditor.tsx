@@ -11,8 +11,8 @@ import { StyleSheet, View } from 'react-native';
 import { CheckpointControls } from './CheckpointControls';
 import { CheckpointList } from './CheckpointList';
 import { CheckpointMap } from './CheckpointMap';
-import { useFittedCamera } from '../map/useFittedCamera';
-import { useZoom } from '../map/useZoom';
+import { useFittedCamera } from '../../hooks/useFittedCamera';
+import { useZoom } from '../../hooks/useZoom';
 import { ZoomButtons } from '../map/ZoomButtons';
 import { Text } from '../ui';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CategoriesField } from './CategoriesField';
 import { GpxField } from './GpxField';
+import type { FieldErrors } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
-import type { FieldErrors } from '../../hooks/useValidation';
 import { moveStartWindow, type RaceFormValues } from '../../services/organizer/raceForm';
 import { DateTimeField } from '../form/DateTimeField';
 import { Input } from '../ui';

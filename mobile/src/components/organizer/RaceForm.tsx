@@ -5,10 +5,10 @@ import type { ZodType } from 'zod';
 
 import { RaceFields } from './RaceFields';
 import { useAction } from '../../hooks/useAction';
+import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
 import { createDefaultValues, getDraftValues } from '../../services/organizer/raceForm';
 import { UnsavedChangesGuard } from '../form/UnsavedChangesGuard';
-import { useForm } from '../form/useForm';
 import { ScrollScreen } from '../layout';
 import { Button, ErrorNotice, Notice } from '../ui';
 

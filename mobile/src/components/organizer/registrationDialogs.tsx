@@ -2,9 +2,9 @@ import { disqualificationSchema, type Registration } from '@chipless/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useForm } from '../../hooks/useForm';
 import { useAccount } from '../../hooks/useSession';
 import { bibFormSchema } from '../../services/organizer/bibForm';
-import { useForm } from '../form/useForm';
 import { ConfirmDialog, FormDialog, Input } from '../ui';
 
 /** Each dialog makes one change on the server and passes the reply to `onChanged`, which closes it. */

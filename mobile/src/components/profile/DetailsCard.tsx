@@ -6,28 +6,27 @@ import { BirthDateField } from './BirthDateField';
 import { NameField } from './NameField';
 import { RoleField } from './RoleField';
 import { useAction } from '../../hooks/useAction';
+import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
 import { useAccount } from '../../hooks/useSession';
-import { useValidation } from '../../hooks/useValidation';
 import { Button, Card, ErrorNotice, Notice, Text } from '../ui';
 
 export function DetailsCard(): ReactNode {
   const { t } = useTranslation();
   const { session } = useServices();
   const { user } = useAccount();
-  const [changes, setChanges] = useState<UpdateUserRequest | null>(null);
+  // The form holds only the edited fields, so the others follow the account.
+  const form = useForm(updateUserSchema, (): UpdateUserRequest => ({}));
   const [hasSaved, setHasSaved] = useState(false);
-  const { fieldErrors, validateInput } = useValidation(updateUserSchema);
-  const values = { ...user, ...changes };
+  const values = { ...user, ...form.values };
 
-  const save = useAction(async () => {
-    const request = changes && validateInput(changes);
-    if (!request) return;
-    await session.updateUser(request);
-    // Edits made during the request remain unsaved changes.
-    setChanges((latestChanges) => (latestChanges === changes ? null : latestChanges));
-    setHasSaved(true);
-  });
+  const save = useAction(() =>
+    form.submitValues(async (request) => {
+      await session.updateUser(request);
+      form.resetValues(form.values);
+      setHasSaved(true);
+    }),
+  );
 
   return (
     <Card>
@@ -36,21 +35,23 @@ export function DetailsCard(): ReactNode {
       </Text>
       <NameField
         value={values.displayName ?? ''}
-        onChange={(displayName) => setChanges({ ...changes, displayName })}
+        onChange={(displayName) => form.changeValues({ displayName })}
         onSubmit={save.execute}
-        error={fieldErrors.displayName}
+        error={form.fieldErrors.displayName}
       />
       <BirthDateField
         value={values.birthDate}
-        onChange={(birthDate) => setChanges({ ...changes, birthDate })}
-        error={fieldErrors.birthDate}
+        onChange={(birthDate) => form.changeValues({ birthDate })}
+        error={form.fieldErrors.birthDate}
       />
-      <RoleField value={values.roles} onChange={(roles) => setChanges({ ...changes, roles })} />
+      <RoleField value={values.roles} onChange={(roles) => form.changeValues({ roles })} />
       <ErrorNotice error={save.error} />
-      {changes && (
+      {form.hasChanges && (
         <Button label={t('common.save')} isBusy={save.isPending} onPress={save.execute} />
       )}
-      {!changes && hasSaved && <Notice tone="primary" message={t('profile.details.saved')} />}
+      {!form.hasChanges && hasSaved && (
+        <Notice tone="primary" message={t('profile.details.saved')} />
+      )}
     </Card>
   );
 }

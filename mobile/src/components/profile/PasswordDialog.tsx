@@ -2,9 +2,9 @@ import { setPasswordSchema } from '@chipless/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
 import { useAccount } from '../../hooks/useSession';
-import { useForm } from '../form/useForm';
 import { FormDialog, Input } from '../ui';
 
 interface PasswordDialogProps {

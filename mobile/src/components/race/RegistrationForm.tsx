@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from '../../hooks/useAction';
+import { useForm } from '../../hooks/useForm';
 import { useAccount } from '../../hooks/useSession';
-import { useForm } from '../form/useForm';
 import { BirthDateField } from '../profile/BirthDateField';
 import { Button, Card, ChoiceGroup, ErrorNotice, Notice, Text } from '../ui';
 

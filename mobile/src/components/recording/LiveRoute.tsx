@@ -1,10 +1,9 @@
-import type { Course, LinePosition } from '@chipless/core';
+import { getRaceCourse, type Course, type LinePosition } from '@chipless/core';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MapArea } from './MapArea';
-import { useCourse } from './useCourse';
 import { useRace } from '../../hooks/useRace';
 import { RouteMap } from '../map/RouteMap';
 import { Card, Icon, Text } from '../ui';
@@ -39,7 +38,8 @@ function OpenRouteMap({ course, route }: { course?: Course; route: LinePosition[
 }
 
 function RaceRouteMap({ raceId, route }: Required<LiveRouteProps>): ReactNode {
-  return <OpenRouteMap course={useCourse(useRace(raceId).data)} route={route} />;
+  const race = useRace(raceId).data;
+  return <OpenRouteMap course={race && getRaceCourse(race)} route={route} />;
 }
 
 export const LiveRoute = memo(function LiveRoute({ raceId, route }: LiveRouteProps): ReactNode {

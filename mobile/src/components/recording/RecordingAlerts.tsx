@@ -2,7 +2,7 @@ import { formatDateTime } from '@chipless/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIssueSettings } from './useIssueSettings';
+import { useIssueSettings } from '../../hooks/useIssueSettings';
 import type { OpenRun } from '../../services/tracking/types';
 import { ErrorNotice, Notice } from '../ui';
 

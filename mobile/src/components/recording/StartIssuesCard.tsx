@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConsentDialog } from './ConsentDialog';
-import { useBatteryRestrictions } from './useBatteryRestrictions';
-import { useIssueSettings } from './useIssueSettings';
+import { useBatteryRestrictions } from '../../hooks/useBatteryRestrictions';
+import { useIssueSettings } from '../../hooks/useIssueSettings';
 import type { LocationIssue } from '../../services/device/location';
 import { ActionRow, Card, ErrorNotice, Text } from '../ui';
 

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BackgroundPermissionDialog } from './BackgroundPermissionDialog';
-import { StartBriefing } from './StartBriefing';
+import { StartInstructions } from './StartInstructions';
 import { StartIssuesCard } from './StartIssuesCard';
 import { StartLayout } from './StartLayout';
-import { isLocationIssue, useRunStart } from './useRunStart';
 import { useClockValue } from '../../hooks/useClockValue';
+import { isLocationIssue, useRunStart } from '../../hooks/useRunStart';
 import { useAccount } from '../../hooks/useSession';
 import { canStartRace } from '../../services/races/participation';
 import { ParticipationNotice } from '../race/ParticipationNotice';
@@ -53,7 +53,7 @@ export function StartPanel({ race }: { race: Race | null }): ReactNode {
         hasConsent={hasConsent}
         locationIssue={isLocationIssue(failure) ? failure : null}
       />
-      <StartBriefing race={race} />
+      <StartInstructions race={race} />
       {answerExplanation && <BackgroundPermissionDialog onAnswer={answerExplanation} />}
     </StartLayout>
   );

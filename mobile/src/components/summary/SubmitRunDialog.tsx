@@ -2,9 +2,9 @@ import type { Run } from '@chipless/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RacePicker } from './RacePicker';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
+import { RacePicker } from '../race/RacePicker';
 import { Button, Dialog, ErrorNotice, Text } from '../ui';
 
 interface SubmitRunDialogProps {

@@ -8,7 +8,7 @@ import { useAccount } from '../../hooks/useSession';
 import type { Workout, WorkoutRoute } from '../../services/device/health';
 import { createImportedRun } from '../../services/workouts/createImportedRun';
 import { getWorkoutTotals, isUsableRoute } from '../../services/workouts/workoutRules';
-import { RacePicker } from '../summary/RacePicker';
+import { RacePicker } from '../race/RacePicker';
 import { Button, ErrorNotice, Notice, Text } from '../ui';
 
 interface ImportFormProps {

@@ -1,30 +1,45 @@
-import { type ReactNode, useState } from 'react';
+import { updateUserSchema } from '@chipless/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { ConsentStep } from '../../components/auth/ConsentStep';
-import { type Identity, IdentityStep } from '../../components/auth/IdentityStep';
-import { HeaderlessScreen } from '../../components/layout';
+import { OnboardingLayout } from '../../components/auth/OnboardingLayout';
+import { NameField } from '../../components/profile/NameField';
+import { RoleField } from '../../components/profile/RoleField';
+import { Button, Card, ErrorNotice } from '../../components/ui';
+import { useAction } from '../../hooks/useAction';
+import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
+import type { StackRoutes, ScreenProps } from '../../navigation/types';
 
-/** Records the user's consent only. The OS permission is requested by Start. */
-export function OnboardingScreen(): ReactNode {
-  const { session } = useServices();
-  const [step, setStep] = useState<'identity' | 'consent'>('identity');
-  const [identity, setIdentity] = useState<Identity>({ displayName: '', roles: ['runner'] });
+const INITIAL_VALUES: StackRoutes['Consent'] = { displayName: '', roles: ['runner'] };
+
+export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactNode {
+  const { t } = useTranslation();
+  const { accountActions } = useServices();
+  const form = useForm(updateUserSchema, () => INITIAL_VALUES);
+  const signOut = useAction(accountActions.signOut);
 
   return (
-    <HeaderlessScreen key={step}>
-      {step === 'identity' ? (
-        <IdentityStep
-          identity={identity}
-          onChange={setIdentity}
-          onNext={() => setStep('consent')}
+    <OnboardingLayout stepNumber={1} title={t('auth.onboarding.identityTitle')}>
+      <Card>
+        <NameField
+          value={form.values.displayName}
+          onChange={(displayName) => form.changeValues({ displayName })}
+          error={form.fieldErrors.displayName}
         />
-      ) : (
-        <ConsentStep
-          onSubmit={(locationConsent) => session.updateUser({ ...identity, locationConsent })}
-          onBack={() => setStep('identity')}
-        />
-      )}
-    </HeaderlessScreen>
+        <RoleField value={form.values.roles} onChange={(roles) => form.changeValues({ roles })} />
+      </Card>
+      <Button
+        label={t('auth.onboarding.next')}
+        onPress={() => form.submitValues(() => navigation.navigate('Consent', form.values))}
+      />
+      <ErrorNotice error={signOut.error} />
+      <Button
+        label={t('auth.onboarding.signOut')}
+        variant="text"
+        isBusy={signOut.isPending}
+        onPress={signOut.execute}
+      />
+    </OnboardingLayout>
   );
 }

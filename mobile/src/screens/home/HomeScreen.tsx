@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { MainActionCard } from '../../components/home/MainActionCard';
-import { OpenRunBanner } from '../../components/home/OpenRunBanner';
-import { OrganizedRacesRow } from '../../components/home/OrganizedRacesRow';
 import { Shortcuts } from '../../components/home/Shortcuts';
 import { SummarySections } from '../../components/home/SummarySections';
 import { UploadBanners } from '../../components/home/UploadBanners';
 import { HeaderlessScreen, QueryView } from '../../components/layout';
+import { OrganizedRacesRow } from '../../components/organizer/OrganizedRacesRow';
+import { OpenRunBanner } from '../../components/recording/OpenRunBanner';
 import { ActionRow, Card, Text } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useHomeSummary } from '../../hooks/useHomeSummary';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { DateField } from '../../components/form/DateField';
 import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
-import { useForm } from '../../components/form/useForm';
 import { ScrollScreen } from '../../components/layout';
 import { Button, EmptyState, ErrorNotice, Input } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
+import { useForm } from '../../hooks/useForm';
 import { useServices } from '../../hooks/useServices';
 import { useAccount } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/types';

@@ -6,8 +6,8 @@ import { ListScreen, QueryView } from '../../components/layout';
 import { ExportButton } from '../../components/organizer/ExportButton';
 import { RegistrationCard } from '../../components/organizer/RegistrationCard';
 import { BibDialog, WithdrawDialog } from '../../components/organizer/registrationDialogs';
-import { useRegistrations } from '../../components/organizer/useRegistrations';
 import { EmptyState } from '../../components/ui';
+import { useRegistrations } from '../../hooks/useRegistrations';
 import type { ScreenProps } from '../../navigation/types';
 
 interface Selection {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { OrganizedRacesRow } from '../../components/home/OrganizedRacesRow';
 import { ScrollScreen } from '../../components/layout';
+import { OrganizedRacesRow } from '../../components/organizer/OrganizedRacesRow';
 import { AccountCard } from '../../components/profile/AccountCard';
 import { DetailsCard } from '../../components/profile/DetailsCard';
 import { PrivacyCard } from '../../components/profile/PrivacyCard';

@@ -2,7 +2,6 @@ import { type CreateRegistrationRequest, getRaceCourse } from '@chipless/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OpenRunBanner } from '../../components/home/OpenRunBanner';
 import { QueryView, ScrollScreen } from '../../components/layout';
 import { RouteMap } from '../../components/map/RouteMap';
 import { BibFooter } from '../../components/race/BibFooter';
@@ -10,6 +9,7 @@ import { ParticipationPanel } from '../../components/race/ParticipationPanel';
 import { RaceFacts } from '../../components/race/RaceFacts';
 import { RaceStatusBadge } from '../../components/race/RaceStatusBadge';
 import { RankingLinks } from '../../components/race/RankingLinks';
+import { OpenRunBanner } from '../../components/recording/OpenRunBanner';
 import { Text } from '../../components/ui';
 import { useRace } from '../../hooks/useRace';
 import { useServices } from '../../hooks/useServices';

@@ -59,6 +59,16 @@ describe('password', () => {
     expect(screen.getByText('Enter your password')).toBeOnTheScreen();
     expect(phone.network.requests).toEqual([]);
   });
+
+  test('removes an error as soon as its field is corrected', async () => {
+    const phone = await launchPhone();
+    await phone.press('Sign in');
+
+    await phone.typeText('E-mail', EMAIL);
+
+    expect(screen.queryByText('Enter a valid e-mail address')).toBeNull();
+    expect(screen.getByText('Enter your password')).toBeOnTheScreen();
+  });
 });
 
 describe('e-mail code', () => {
@@ -115,7 +125,15 @@ describe('e-mail code', () => {
   test('keeps the typed address on the way back', async () => {
     const phone = await launchAndRequestCode();
 
-    await phone.press('Back to sign-in');
+    await phone.doublePress('Back to sign-in');
+
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(EMAIL);
+  });
+
+  test("returns to the address on the system's Back", async () => {
+    const phone = await launchAndRequestCode();
+
+    await phone.goBack();
 
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(EMAIL);
   });
@@ -169,6 +187,16 @@ describe('first use', () => {
 
     await phone.press('Agree and continue');
     await phone.press('Back');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ada Runner');
+  });
+
+  test("returns from the consent step to the name on the system's Back", async () => {
+    const phone = await launchFirstUse();
+    await phone.typeText('Name', 'Ada Runner');
+    await phone.press('Continue');
+
+    await phone.goBack();
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ada Runner');
   });

@@ -1,7 +1,7 @@
-import { type Action, useAction } from '../../hooks/useAction';
-import { useServices } from '../../hooks/useServices';
-import type { LocationIssue } from '../../services/device/location';
-import type { BatteryRestriction, SettingsPage } from '../../services/device/system';
+import { type Action, useAction } from './useAction';
+import { useServices } from './useServices';
+import type { LocationIssue } from '../services/device/location';
+import type { BatteryRestriction, SettingsPage } from '../services/device/system';
 
 type SettingsIssue = LocationIssue | BatteryRestriction | 'backgroundDenied';
 

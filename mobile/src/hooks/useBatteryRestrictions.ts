@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '../../hooks/useServices';
-import type { BatteryRestriction } from '../../services/device/system';
+import { useServices } from './useServices';
+import type { BatteryRestriction } from '../services/device/system';
 
 /** Reads the restrictions again when the user returns from the system's settings. */
 export function useBatteryRestrictions(): BatteryRestriction[] {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useServices } from '../hooks/useServices';
+import { useServices } from './useServices';
 
 /** Opens the Run screen once after a launch or a sign-in, if the account has an open run. */
 export function useOpenRunRedirect(): void {

@@ -1,12 +1,12 @@
 import type { Registration } from '@chipless/core';
 import { useMemo } from 'react';
 
-import { usePolling } from '../../hooks/usePolling';
-import { type QueryResult, useQuery } from '../../hooks/useQuery';
-import { createRegistrationsQuery } from '../../services/organizer/queries';
+import { usePolling } from './usePolling';
+import { type QueryResult, useQuery } from './useQuery';
+import { createRegistrationsQuery } from '../services/organizer/queries';
 
 /** Athletes register, start and finish while the organizer watches. */
-const POLL_INTERVAL_MS = 15_000;
+const POLLING_INTERVAL_MS = 15_000;
 
 interface RegistrationsResult extends QueryResult<Registration[]> {
   /** Applies the server's reply to a change of one registration. */
@@ -15,7 +15,7 @@ interface RegistrationsResult extends QueryResult<Registration[]> {
 
 export function useRegistrations(raceId: string): RegistrationsResult {
   const query = useQuery(useMemo(() => createRegistrationsQuery(raceId), [raceId]));
-  usePolling(query.reloadIfIdle, POLL_INTERVAL_MS);
+  usePolling(query.reloadIfIdle, POLLING_INTERVAL_MS);
   return {
     ...query,
     replaceRegistration: (changed) =>

@@ -1,10 +1,10 @@
 import type { Race } from '@chipless/core';
 import { useEffect, useState } from 'react';
 
-import { type Action, useAction } from '../../hooks/useAction';
-import { useServices } from '../../hooks/useServices';
-import type { LocationIssue } from '../../services/device/location';
-import type { StartFailure } from '../../services/tracking/types';
+import { type Action, useAction } from './useAction';
+import { useServices } from './useServices';
+import type { LocationIssue } from '../services/device/location';
+import type { StartFailure } from '../services/tracking/types';
 
 type AnswerExplanation = (shouldRequest: boolean) => void;
 

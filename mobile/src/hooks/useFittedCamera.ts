@@ -2,8 +2,8 @@ import type { LinePosition } from '@chipless/core';
 import { useMemo, useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
-import { type Camera, fitCamera } from '../../services/map/camera';
-import { space } from '../../theme';
+import { type Camera, fitCamera } from '../services/map/camera';
+import { space } from '../theme';
 
 interface FittedCamera {
   camera: Camera;

@@ -1,31 +1,25 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OnboardingLayout } from '../../components/auth/OnboardingLayout';
+import { ConsentExplanation } from '../../components/profile/ConsentExplanation';
+import { Button, Card, ErrorNotice, Text } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
-import { ConsentExplanation } from '../profile/ConsentExplanation';
-import { Button, Card, ErrorNotice, Text } from '../ui';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/types';
 
-interface ConsentStepProps {
-  onSubmit: (locationConsent: boolean) => Promise<void>;
-  onBack: () => void;
-}
-
-export function ConsentStep({ onSubmit, onBack }: ConsentStepProps): ReactNode {
+/** Records the user's consent only. The OS permission is requested by Start. */
+export function ConsentScreen({ route, navigation }: ScreenProps<'Consent'>): ReactNode {
   const { t } = useTranslation();
+  const { session } = useServices();
   const [hasAgreed, setHasAgreed] = useState(false);
   const submission = useAction((locationConsent: boolean) => {
     setHasAgreed(locationConsent);
-    return onSubmit(locationConsent);
+    return session.updateUser({ ...route.params, locationConsent });
   });
 
   return (
-    <>
-      <Text variant="overline" color="primaryText">
-        {t('auth.onboarding.step', { number: 2 })}
-      </Text>
-      <Text variant="display" role="heading">
-        {t('auth.onboarding.consentTitle')}
-      </Text>
+    <OnboardingLayout stepNumber={2} title={t('auth.onboarding.consentTitle')}>
       <Card>
         <ConsentExplanation />
       </Card>
@@ -44,7 +38,11 @@ export function ConsentStep({ onSubmit, onBack }: ConsentStepProps): ReactNode {
       <Text variant="caption" color="secondaryText" align="center">
         {t('auth.onboarding.declineHint')}
       </Text>
-      <Button label={t('auth.onboarding.back')} variant="text" onPress={onBack} />
-    </>
+      <Button
+        label={t('auth.onboarding.back')}
+        variant="text"
+        onPress={() => navigation.popTo('Onboarding')}
+      />
+    </OnboardingLayout>
   );
 }

@@ -1,7 +1,7 @@
 import type { LatLng } from '@chipless/core';
 import { useMemo, useState } from 'react';
 
-import { type Camera, isInView, MAX_ZOOM_LEVEL, projectPosition } from '../../services/map/camera';
+import { type Camera, isInView, MAX_ZOOM_LEVEL, projectPosition } from '../services/map/camera';
 
 /** Each step magnifies four times, so three steps take a marathon down to a street corner. */
 const ZOOM_LEVELS_PER_STEP = 2;

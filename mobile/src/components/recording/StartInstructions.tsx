@@ -1,10 +1,9 @@
-import { formatKilometres, type Race } from '@chipless/core';
+import { formatKilometres, getRaceCourse, type Race } from '@chipless/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MapArea } from './MapArea';
-import { useCourse } from './useCourse';
 import { radius, space, useColors } from '../../theme';
 import { RouteMap } from '../map/RouteMap';
 import { Card, Icon, type IconName, Text } from '../ui';
@@ -37,14 +36,14 @@ function FreeRunHero(): ReactNode {
 }
 
 /** GPS is off before Start, so this shows no position and no signal reading. */
-export function StartBriefing({ race }: { race: Race | null }): ReactNode {
+export function StartInstructions({ race }: { race: Race | null }): ReactNode {
   const { t } = useTranslation();
-  const course = useCourse(race);
+
   return (
     <>
-      {course ? (
+      {race ? (
         <MapArea minHeight={MIN_MAP_HEIGHT}>
-          {(height) => <RouteMap course={course} height={height} />}
+          {(height) => <RouteMap course={getRaceCourse(race)} height={height} />}
         </MapArea>
       ) : (
         <FreeRunHero />
