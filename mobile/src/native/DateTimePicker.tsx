@@ -54,7 +54,7 @@ function IosPicker({
         onValueChange={(_event, date) => setSelectedValue(date)}
         style={styles.wheels}
       />
-      <Button label={t('organizer.picker.done')} onPress={() => onConfirm(selectedValue)} />
+      <Button label={t('form.picker.done')} onPress={() => onConfirm(selectedValue)} />
       <Button label={t('common.cancel')} variant="text" onPress={onCancel} />
     </Dialog>
   );

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, type Tone, useColors } from '../../theme';
-import { Badge, Card, Icon, type IconName, Text, Touchable } from '../ui';
+import { space, type Tone } from '../../theme';
+import { Badge, Card, Icon, IconCircle, type IconName, Text, Touchable } from '../ui';
 
 export interface ActivityStatus {
   label: string;
@@ -28,13 +28,13 @@ interface ActivityCardProps {
   onPress: (() => void) | undefined;
 }
 
-function formatFigures(totals: ActivityTotals, t: TFunction): string[] {
+function formatTotals(totals: ActivityTotals, t: TFunction): string[] {
   const { distanceM, movingSeconds, avgPaceSecPerKm } = totals;
   return [
     distanceM === null ? null : t('common.kmValue', { value: formatKilometres(distanceM) }),
     formatDuration(movingSeconds),
     avgPaceSecPerKm === null ? null : t('common.paceValue', { value: formatPace(avgPaceSecPerKm) }),
-  ].filter((figure) => figure !== null);
+  ].filter((text) => text !== null);
 }
 
 /** A run or a workout in a list. */
@@ -47,14 +47,11 @@ export function ActivityCard({
   onPress,
 }: ActivityCardProps): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
-  const figures = totals ? formatFigures(totals, t) : [];
-  const label = [title, subtitle, ...figures, status?.label].filter(Boolean).join(', ');
+  const totalTexts = totals ? formatTotals(totals, t) : [];
+  const label = [title, subtitle, ...totalTexts, status?.label].filter(Boolean).join(', ');
   const card = (
     <Card style={styles.card}>
-      <View style={[styles.icon, { backgroundColor: colors.primaryTint }]}>
-        <Icon name={icon} color="primaryText" />
-      </View>
+      <IconCircle icon={icon} size={36} />
       <View style={styles.text}>
         <Text variant="itemTitle" numberOfLines={2}>
           {title}
@@ -62,10 +59,10 @@ export function ActivityCard({
         <Text variant="caption" color="secondaryText">
           {subtitle}
         </Text>
-        <View style={styles.figures}>
-          {figures.map((figure) => (
-            <Text key={figure} variant="metricInline">
-              {figure}
+        <View style={styles.totals}>
+          {totalTexts.map((text) => (
+            <Text key={text} variant="metricInline">
+              {text}
             </Text>
           ))}
         </View>
@@ -91,8 +88,7 @@ export function ActivityCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: space.md },
-  icon: { padding: space.sm, borderRadius: radius.md },
   text: { flex: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, marginTop: space.xs },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, marginTop: space.xs },
   status: { alignSelf: 'flex-start', marginTop: space.sm },
 });

@@ -43,7 +43,7 @@ export function DateField({
       <PickerButton
         label={field.label}
         icon="calendar-outline"
-        text={value === null ? t('organizer.picker.chooseDate') : formatPlainDate(value)}
+        text={value === null ? t('form.picker.chooseDate') : formatPlainDate(value)}
         isPlaceholder={value === null}
         hasError={Boolean(field.error)}
         onPress={() => setPickerValue(toLocalNoon(value ?? initialDate ?? toPlainDate(new Date())))}

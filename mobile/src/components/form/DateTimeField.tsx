@@ -25,7 +25,7 @@ export function DateTimeField({ value, onChange, ...field }: DateTimeFieldProps)
     <Field {...field}>
       <View style={styles.row}>
         <PickerButton
-          label={t('organizer.picker.date', { label })}
+          label={t('form.picker.date', { label })}
           icon="calendar-outline"
           text={formatDate(value)}
           hasError={Boolean(error)}
@@ -33,7 +33,7 @@ export function DateTimeField({ value, onChange, ...field }: DateTimeFieldProps)
           style={styles.date}
         />
         <PickerButton
-          label={t('organizer.picker.time', { label })}
+          label={t('form.picker.time', { label })}
           icon="time-outline"
           text={formatTime(value)}
           hasError={Boolean(error)}

@@ -14,9 +14,9 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
   if (!pendingAction) return null;
   return (
     <ConfirmDialog
-      title={t('organizer.discard.title')}
-      message={t('organizer.discard.message')}
-      confirmLabel={t('organizer.discard.confirm')}
+      title={t('form.discard.title')}
+      message={t('form.discard.message')}
+      confirmLabel={t('form.discard.confirm')}
       onConfirm={async () => navigation.dispatch(pendingAction)}
       onClose={() => setPendingAction(null)}
     />

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FlatListProps } from 'react-native';
 
 import type { Action } from '../../hooks/useAction';
 import type { PagedQueryResult } from '../../hooks/usePagedQuery';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
-import { Notice, Spinner } from '../ui';
+import { ErrorNotice, Spinner } from '../ui';
 import { ListScreen } from './ListScreen';
 import { QueryView } from './QueryView';
 
@@ -17,16 +15,8 @@ interface PagedListScreenProps<Item> extends Pick<
 }
 
 function NextPageFooter({ nextPage }: { nextPage: Action<[]> }): ReactNode {
-  const { t } = useTranslation();
   if (nextPage.isPending) return <Spinner />;
-  if (!nextPage.error) return null;
-  return (
-    <Notice
-      tone="error"
-      message={getErrorMessage(nextPage.error, t)}
-      action={{ label: t('common.retry'), onPress: nextPage.execute }}
-    />
-  );
+  return <ErrorNotice error={nextPage.error} onRetry={nextPage.execute} />;
 }
 
 /** A list that loads its next page when the user scrolls near the end. */

@@ -21,7 +21,7 @@ export function CategoriesField({ categories, onChange }: CategoriesFieldProps):
       <Card style={styles.card}>
         {categories.map((category) => {
           const { label, minAge, maxAge } = category;
-          const sex = t(`organizer.brackets.sexes.${category.sex ?? 'mixed'}`);
+          const sex = t(`common.sexes.${category.sex ?? 'mixed'}`);
           return (
             <View key={`${sex} ${minAge}`} style={styles.row}>
               <View accessible style={styles.text}>

@@ -56,7 +56,7 @@ export function CategoryDialog({
         label={t('organizer.brackets.sex')}
         choices={[null, ...sexSchema.options].map((sex) => ({
           value: sex,
-          label: t(`organizer.brackets.sexes.${sex ?? 'mixed'}`),
+          label: t(`common.sexes.${sex ?? 'mixed'}`),
         }))}
         value={values.sex}
         onChange={(sex) => changeValues({ sex })}

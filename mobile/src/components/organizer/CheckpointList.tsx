@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { getCheckpointLabel } from '../../i18n/getCheckpointLabel';
-import { radius, space, useColors } from '../../theme';
-import { Text, Touchable } from '../ui';
+import { space } from '../../theme';
+import { ChoiceButton } from '../ui';
 
 const ITEM_WIDTH = 56;
 const ITEM_STRIDE = ITEM_WIDTH + space.sm;
@@ -23,7 +23,6 @@ export function CheckpointList({
   onSelect,
 }: CheckpointListProps): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const listRef = useRef<FlatList<Checkpoint>>(null);
   const finishOrder = checkpoints.length - 1;
 
@@ -43,30 +42,14 @@ export function CheckpointList({
       getItemLayout={(_, index) => ({ index, length: ITEM_STRIDE, offset: index * ITEM_STRIDE })}
       renderItem={({ item: { order } }) => {
         const label = getCheckpointLabel(order, finishOrder, t);
-        const isSelected = order === selectedOrder;
         return (
-          <Touchable
-            role="radio"
+          <ChoiceButton
             label={label}
-            aria-checked={isSelected}
+            text={order === 0 || order === finishOrder ? label : String(order)}
+            isChecked={order === selectedOrder}
             onPress={() => onSelect(order)}
-            style={[
-              styles.item,
-              {
-                backgroundColor: isSelected ? colors.primaryTint : colors.card,
-                borderColor: isSelected ? colors.primary : colors.controlBorder,
-              },
-            ]}
-          >
-            <Text
-              variant="bodyStrong"
-              color={isSelected ? 'primaryText' : 'text'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {order === 0 || order === finishOrder ? label : order}
-            </Text>
-          </Touchable>
+            style={styles.item}
+          />
         );
       }}
     />
@@ -75,12 +58,5 @@ export function CheckpointList({
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0 },
-  item: {
-    width: ITEM_WIDTH,
-    marginRight: space.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.md,
-    borderWidth: 1,
-  },
+  item: { width: ITEM_WIDTH, marginRight: space.sm },
 });

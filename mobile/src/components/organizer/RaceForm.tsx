@@ -54,7 +54,7 @@ export function RaceForm<Request>({
       />
       {onCancel && (
         <Button
-          label={form.hasChanges ? t('organizer.discard.confirm') : t('common.cancel')}
+          label={form.hasChanges ? t('form.discard.confirm') : t('common.cancel')}
           variant={form.hasChanges ? 'dangerText' : 'text'}
           onPress={onCancel}
         />

@@ -26,7 +26,7 @@ export function RegistrationCard({
     <Card style={hasActions && styles.cardWithActions}>
       <View accessible style={styles.athlete}>
         <View style={[styles.bib, { backgroundColor: colors.neutralTint }]}>
-          <Text variant="metricInline" aria-label={t('organizer.registrations.bib', { bib })}>
+          <Text variant="metricInline" aria-label={t('common.bibValue', { bib })}>
             {bib}
           </Text>
         </View>

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { DisqualificationToggle } from './DisqualificationToggle';
 import { PublishResultsButton } from './PublishResultsButton';
-import { DisqualifyDialog, ReinstateDialog } from './registrationDialogs';
 import { useRanking } from '../../hooks/useRanking';
 import { useRegistrations } from '../../hooks/useRegistrations';
 import { useAccount } from '../../hooks/useSession';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { RankingList } from '../ranking/RankingList';
-import { Notice } from '../ui';
+import { ErrorNotice, Notice } from '../ui';
+import { DisqualifyDialog } from './DisqualifyDialog';
+import { ReinstateDialog } from './ReinstateDialog';
 
 interface ResultsListProps {
   race: Race;
@@ -45,12 +45,8 @@ export function ResultsList({ race, slug, onClosed }: ResultsListProps): ReactNo
       ) : (
         <PublishResultsButton onConfirm={publishResults} />
       )}
-      {registrations.error !== null && ranking.error === null && (
-        <Notice
-          tone="error"
-          message={getErrorMessage(registrations.error, t)}
-          action={{ label: t('common.retry'), onPress: registrations.reload }}
-        />
+      {ranking.error === null && (
+        <ErrorNotice error={registrations.error} onRetry={registrations.reload} />
       )}
     </>
   );

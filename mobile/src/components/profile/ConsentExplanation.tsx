@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { space } from '../../theme';
-import { Icon, Text } from '../ui';
+import { BulletItem } from '../ui';
 
 const STATEMENTS = [
   { key: 'purpose', icon: 'navigate-outline' },
@@ -16,14 +14,6 @@ const STATEMENTS = [
 export function ConsentExplanation(): ReactNode {
   const { t } = useTranslation();
   return STATEMENTS.map(({ key, icon }) => (
-    <View key={key} style={styles.statement}>
-      <Icon name={icon} size={22} color="primaryText" />
-      <Text style={styles.text}>{t(`profile.consent.explanation.${key}`)}</Text>
-    </View>
+    <BulletItem key={key} icon={icon} text={t(`profile.consent.explanation.${key}`)} />
   ));
 }
-
-const styles = StyleSheet.create({
-  statement: { flexDirection: 'row', gap: space.md },
-  text: { flex: 1 },
-});

@@ -1,10 +1,10 @@
-import { formatDate, formatKilometres, formatTime, type Race } from '@chipless/core';
+import { formatDate, formatTime, type Race } from '@chipless/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme';
-import { Card, Metric, ProgressBar, Text } from '../ui';
+import { Card, DistanceMetric, Metric, ProgressBar, Text } from '../ui';
 
 function TimeFact({ label, timestamp }: { label: string; timestamp: string }): ReactNode {
   return (
@@ -23,10 +23,9 @@ export function RaceFacts({ race }: { race: Race }): ReactNode {
   return (
     <Card>
       <View style={styles.row}>
-        <Metric
+        <DistanceMetric
           label={t('common.distance')}
-          value={formatKilometres(race.distanceM)}
-          unit={t('common.kmUnit')}
+          distanceM={race.distanceM}
           style={styles.fact}
         />
         <Metric

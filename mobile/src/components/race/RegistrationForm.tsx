@@ -40,7 +40,7 @@ export function RegistrationForm({ onSubmit }: RegistrationFormProps): ReactNode
         label={t('races.registration.sex')}
         choices={sexSchema.options.map((value) => ({
           value,
-          label: t(`races.registration.sexes.${value}`),
+          label: t(`common.sexes.${value}`),
         }))}
         value={values.sex ?? undefined}
         onChange={(value) => changeValues({ sex: value })}

@@ -1,11 +1,12 @@
-import { formatDuration, formatPace, type RankingEntry } from '@chipless/core';
+import { formatDuration, type RankingEntry } from '@chipless/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SplitTable } from './SplitTable';
 import { space } from '../../theme';
-import { Card, Metric, Text } from '../ui';
+import { SplitHeader } from '../splits/SplitHeader';
+import { SplitRow } from '../splits/SplitRow';
+import { Card, Metric, PaceMetric, Text } from '../ui';
 
 interface RankingEntryDetailsProps {
   entry: RankingEntry;
@@ -22,26 +23,28 @@ export function RankingEntryDetails({
   return (
     <Card style={styles.card}>
       <View style={styles.metrics}>
-        <Metric
+        <PaceMetric
           label={t('common.pace')}
-          value={formatPace(entry.paceSecPerKm)}
-          unit={t('common.paceUnit')}
+          paceSecPerKm={entry.paceSecPerKm}
           style={styles.metric}
         />
         <Metric
-          label={t('ranking.pausedTime')}
+          label={t('common.pausedTime')}
           value={formatDuration(entry.pausedSeconds)}
           style={styles.metric}
         />
       </View>
       {actions}
       {entry.splits.length > 0 ? (
-        <SplitTable splits={entry.splits} finishOrder={finishOrder} />
+        <SplitHeader finishOrder={finishOrder} />
       ) : (
         <Text variant="caption" color="secondaryText">
           {t('ranking.noSplits')}
         </Text>
       )}
+      {entry.splits.map((split) => (
+        <SplitRow key={split.order} split={split} splits={entry.splits} finishOrder={finishOrder} />
+      ))}
     </Card>
   );
 }

@@ -27,7 +27,7 @@ export function RankingRow({
   const { t } = useTranslation();
   const { position, name, categoryLabel, status, lastCheckpointOrder, elapsedSeconds } = entry;
   const isUnranked = status === 'dnf' || status === 'dq';
-  const bib = t('ranking.bib', { bib: entry.bib });
+  const bib = t('common.bibValue', { bib: entry.bib });
   const time = elapsedSeconds === null ? null : formatDuration(elapsedSeconds);
   const checkpoint =
     lastCheckpointOrder === null ? null : getCheckpointLabel(lastCheckpointOrder, finishOrder, t);

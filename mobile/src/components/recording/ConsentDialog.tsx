@@ -1,28 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { ConsentExplanation } from '../profile/ConsentExplanation';
-import { Button, Dialog, ErrorNotice } from '../ui';
+import { FormDialog } from '../ui';
 
 export function ConsentDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { session } = useServices();
-  const consent = useAction(async () => {
+  async function giveConsent(): Promise<void> {
     await session.updateUser({ locationConsent: true });
     onClose();
-  });
+  }
+
   return (
-    <Dialog title={t('profile.consent.title')} onClose={onClose}>
+    <FormDialog
+      title={t('profile.consent.title')}
+      submitLabel={t('profile.consent.give')}
+      onSubmit={giveConsent}
+      onClose={onClose}
+    >
       <ConsentExplanation />
-      <ErrorNotice error={consent.error} />
-      <Button
-        label={t('profile.consent.give')}
-        isBusy={consent.isPending}
-        onPress={consent.execute}
-      />
-      <Button label={t('common.cancel')} variant="text" onPress={onClose} />
-    </Dialog>
+    </FormDialog>
   );
 }

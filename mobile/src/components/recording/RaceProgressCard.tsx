@@ -1,19 +1,18 @@
 import {
   formatDuration,
-  formatKilometres,
   type RaceProgress,
   toOfficialSeconds,
   type TrackingState,
 } from '@chipless/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useRanking } from '../../hooks/useRanking';
 import { getDistanceToNextCheckpointM } from '../../services/recording/liveMetrics';
 import type { RunRace } from '../../services/tracking/types';
 import { space } from '../../theme';
-import { Card, Metric, ProgressBar } from '../ui';
+import { Card, DistanceMetric, Metric, MetricRow, ProgressBar } from '../ui';
 
 const UNKNOWN_VALUE = '–';
 
@@ -58,10 +57,9 @@ function NextTargetMetric({
   const isLastLeg = nextOrder === plan.checkpoints.length - 1;
   const legLabel = isLastLeg ? t('run.race.toFinish') : t('run.race.toCheckpoint');
   return (
-    <Metric
+    <DistanceMetric
       label={nextOrder === 0 ? t('run.race.toStart') : legLabel}
-      value={formatKilometres(getDistanceToNextCheckpointM(tracking, plan, progress))}
-      unit={t('common.kmUnit')}
+      distanceM={getDistanceToNextCheckpointM(tracking, plan, progress)}
     />
   );
 }
@@ -74,7 +72,7 @@ export function RaceProgressCard(props: RaceProgressCardProps): ReactNode {
   const numberedCount = passedOrders.filter((order) => order < finishOrder).length;
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <MetricRow>
         <PositionMetric race={race} />
         <Metric
           label={t('run.race.checkpoints')}
@@ -82,7 +80,7 @@ export function RaceProgressCard(props: RaceProgressCardProps): ReactNode {
           unit={t('run.race.outOf', { total: finishOrder - 1 })}
         />
         <NextTargetMetric {...props} />
-      </View>
+      </MetricRow>
       <ProgressBar
         label={t('run.race.progress')}
         fraction={passedOrders.length / finishOrder}
@@ -94,5 +92,4 @@ export function RaceProgressCard(props: RaceProgressCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingVertical: space.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
 });

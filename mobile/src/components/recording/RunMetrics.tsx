@@ -1,7 +1,5 @@
 import {
   formatDuration,
-  formatKilometres,
-  formatPace,
   getCurrentPaceSecPerKm,
   getRunTotals,
   getTrackedDistanceM,
@@ -14,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { useClockValue } from '../../hooks/useClockValue';
 import { getShownMovingSeconds } from '../../services/recording/liveMetrics';
 import type { OpenRun } from '../../services/tracking/types';
-import { Metric, Text } from '../ui';
+import { DistanceMetric, PaceMetric, Text } from '../ui';
 
 /** Sampled once a second, the timer would sometimes skip a digit. */
 const CLOCK_SAMPLING_INTERVAL_MS = 200;
@@ -56,24 +54,17 @@ export function RunMetrics({ run, children }: RunMetricsProps): ReactNode {
         </Text>
       </View>
       {children}
-      <Metric
-        label={t('common.distance')}
-        value={formatKilometres(distanceM)}
-        unit={t('common.kmUnit')}
-        isLarge
-      />
+      <DistanceMetric label={t('common.distance')} distanceM={distanceM} isLarge />
       <View style={styles.row}>
-        <Metric
+        <PaceMetric
           label={t('run.currentPace')}
-          value={formatPace(currentPaceSecPerKm)}
-          unit={t('common.paceUnit')}
+          paceSecPerKm={currentPaceSecPerKm}
           isLarge
           style={styles.cell}
         />
-        <Metric
+        <PaceMetric
           label={t('common.averagePace')}
-          value={formatPace(avgPaceSecPerKm)}
-          unit={t('common.paceUnit')}
+          paceSecPerKm={avgPaceSecPerKm}
           isLarge
           style={styles.cell}
         />

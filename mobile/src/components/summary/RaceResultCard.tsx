@@ -1,13 +1,12 @@
-import { formatDuration, formatPace, type RaceResult, type Registration } from '@chipless/core';
+import { formatDuration, type RaceResult, type Registration } from '@chipless/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MetricRow } from './MetricRow';
 import { RejectionList } from './RejectionList';
 import type { LoadedRun } from '../../services/runs/runQueries';
-import { ActionRow, Badge, Card, Metric, Text } from '../ui';
+import { ActionRow, Badge, Card, Metric, MetricRow, PaceMetric, Text } from '../ui';
 
 interface RaceResultCardProps extends LoadedRun {
   registration?: Registration | null;
@@ -27,12 +26,8 @@ function ResultMetrics({ result }: { result: RaceResult }): ReactNode {
   return (
     <MetricRow>
       <Metric label={t('summary.result.time')} value={formatDuration(result.elapsedSeconds)} />
-      <Metric
-        label={t('summary.result.pace')}
-        value={formatPace(result.paceSecPerKm)}
-        unit={t('common.paceUnit')}
-      />
-      <Metric label={t('summary.result.paused')} value={formatDuration(result.pausedSeconds)} />
+      <PaceMetric label={t('summary.result.pace')} paceSecPerKm={result.paceSecPerKm} />
+      <Metric label={t('common.pausedTime')} value={formatDuration(result.pausedSeconds)} />
     </MetricRow>
   );
 }

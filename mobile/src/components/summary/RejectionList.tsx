@@ -2,12 +2,10 @@ import type { Run } from '@chipless/core';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { getCheckpointLabel } from '../../i18n/getCheckpointLabel';
 import { groupConsecutiveOrders } from '../../services/runs/groupConsecutiveOrders';
-import { space } from '../../theme';
-import { Icon, Text } from '../ui';
+import { BulletItem, Text } from '../ui';
 
 /** Consecutive checkpoints share a line, since an abandoned marathon misses dozens. */
 function getMissingCheckpointMessages(run: Run, t: TFunction): string[] {
@@ -33,18 +31,13 @@ export function RejectionList({ run }: { run: Run }): ReactNode {
     <>
       <Text color="secondaryText">{t('summary.rejection.introduction')}</Text>
       {messages.map((message) => (
-        <View key={message} style={styles.row}>
-          <Icon name="close-circle-outline" color="errorText" />
-          <Text variant="bodyStrong" style={styles.message}>
-            {message}
-          </Text>
-        </View>
+        <BulletItem
+          key={message}
+          icon="close-circle-outline"
+          iconColor="errorText"
+          text={message}
+        />
       ))}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  message: { flex: 1 },
-});

@@ -1,15 +1,8 @@
-import {
-  formatDateTime,
-  formatDuration,
-  formatKilometres,
-  formatPace,
-  type Race,
-} from '@chipless/core';
+import { formatDateTime, formatDuration, type Race } from '@chipless/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MetricRow } from './MetricRow';
 import { RaceResultCard } from './RaceResultCard';
 import { RunMap } from './RunMap';
 import { UploadNotice } from './UploadNotice';
@@ -17,7 +10,7 @@ import { useRace } from '../../hooks/useRace';
 import { getRunTitle } from '../../i18n/getRunTitle';
 import type { LoadedRun } from '../../services/runs/runQueries';
 import { space } from '../../theme';
-import { Badge, Card, Metric, Notice, Text } from '../ui';
+import { Badge, Card, DistanceMetric, Metric, MetricRow, Notice, PaceMetric, Text } from '../ui';
 
 function Overview({ run, isProvisional, race }: LoadedRun & { race?: Race }): ReactNode {
   const { t } = useTranslation();
@@ -44,17 +37,9 @@ function Overview({ run, isProvisional, race }: LoadedRun & { race?: Race }): Re
       <RunMap route={run.route} race={race} />
       <Card>
         <MetricRow>
-          <Metric
-            label={t('common.distance')}
-            value={formatKilometres(run.distanceM)}
-            unit={t('common.kmUnit')}
-          />
+          <DistanceMetric label={t('common.distance')} distanceM={run.distanceM} />
           <Metric label={t('common.time')} value={formatDuration(run.movingSeconds)} />
-          <Metric
-            label={t('common.pace')}
-            value={formatPace(run.avgPaceSecPerKm)}
-            unit={t('common.paceUnit')}
-          />
+          <PaceMetric label={t('common.pace')} paceSecPerKm={run.avgPaceSecPerKm} />
         </MetricRow>
       </Card>
       <RaceResultCard run={run} isProvisional={isProvisional} registration={race?.registration} />

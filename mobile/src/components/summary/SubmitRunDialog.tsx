@@ -2,10 +2,9 @@ import type { Run } from '@chipless/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { RacePicker } from '../race/RacePicker';
-import { Button, Dialog, ErrorNotice, Text } from '../ui';
+import { FormDialog, Text } from '../ui';
 
 interface SubmitRunDialogProps {
   run: Run;
@@ -24,21 +23,20 @@ export function SubmitRunDialog({
   const { t } = useTranslation();
   const { uploadQueue } = useServices();
   const [raceId, setRaceId] = useState(initialRaceId);
-  const submission = useAction(async () => {
+  async function submitRun(): Promise<void> {
     onSubmitted(await uploadQueue.submitRun(run.id, raceId));
     onClose();
-  });
+  }
+
   return (
-    <Dialog title={t('summary.submit.open')} onClose={onClose}>
+    <FormDialog
+      title={t('summary.submit.open')}
+      submitLabel={t('summary.submit.confirm')}
+      onSubmit={submitRun}
+      onClose={onClose}
+    >
       <Text color="secondaryText">{t('summary.submit.message')}</Text>
       <RacePicker races={run.eligibleRaces} selectedId={raceId} onChange={setRaceId} />
-      <ErrorNotice error={submission.error} />
-      <Button
-        label={t('summary.submit.confirm')}
-        isBusy={submission.isPending}
-        onPress={submission.execute}
-      />
-      <Button label={t('common.cancel')} variant="text" onPress={onClose} />
-    </Dialog>
+    </FormDialog>
   );
 }

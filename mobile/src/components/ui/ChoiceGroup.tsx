@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ChoiceButton } from './ChoiceButton';
 import { Field, type FieldProps } from './Field';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
-import { radius, space, useColors } from '../../theme';
+import { space } from '../../theme';
 
 interface ChoiceGroupProps<Value> extends FieldProps {
   choices: { value: Value; label: string }[];
@@ -19,36 +18,18 @@ export function ChoiceGroup<Value>({
   onChange,
   ...field
 }: ChoiceGroupProps<Value>): ReactNode {
-  const colors = useColors();
   return (
     <Field {...field}>
       <View role="radiogroup" aria-label={field.label} style={styles.group}>
-        {choices.map((choice) => {
-          const isChecked = choice.value === value;
-          return (
-            <Touchable
-              key={choice.label}
-              role="radio"
-              label={choice.label}
-              aria-checked={isChecked}
-              onPress={() => onChange(choice.value)}
-              style={[
-                styles.choice,
-                {
-                  backgroundColor: isChecked ? colors.primaryTint : colors.card,
-                  borderColor: isChecked ? colors.primary : colors.controlBorder,
-                },
-              ]}
-            >
-              <Text
-                variant={isChecked ? 'bodyStrong' : 'body'}
-                color={isChecked ? 'primaryText' : 'text'}
-              >
-                {choice.label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {choices.map((choice) => (
+          <ChoiceButton
+            key={choice.label}
+            label={choice.label}
+            isChecked={choice.value === value}
+            onPress={() => onChange(choice.value)}
+            style={styles.choice}
+          />
+        ))}
       </View>
     </Field>
   );
@@ -56,12 +37,5 @@ export function ChoiceGroup<Value>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  choice: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    borderRadius: radius.md,
-    borderWidth: 1,
-  },
+  choice: { flexGrow: 1, paddingHorizontal: space.sm },
 });

@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from './Text';
 import { space } from '../../theme';
 
-interface MetricProps {
+export interface MetricProps {
   label: string;
   value: string;
   unit?: string;

@@ -2,6 +2,7 @@ import auth from './auth.json';
 import challenges from './challenges.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
+import form from './form.json';
 import home from './home.json';
 import map from './map.json';
 import navigation from './navigation.json';
@@ -10,6 +11,7 @@ import profile from './profile.json';
 import races from './races.json';
 import ranking from './ranking.json';
 import run from './run.json';
+import splits from './splits.json';
 import sticker from './sticker.json';
 import summary from './summary.json';
 import workouts from './workouts.json';
@@ -19,6 +21,7 @@ export const en = {
   challenges,
   common,
   dashboard,
+  form,
   home,
   map,
   navigation,
@@ -27,6 +30,7 @@ export const en = {
   races,
   ranking,
   run,
+  splits,
   sticker,
   summary,
   workouts,

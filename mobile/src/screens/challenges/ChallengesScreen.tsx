@@ -11,7 +11,7 @@ import { Button, EmptyState, Text } from '../../components/ui';
 import { useQuery } from '../../hooks/useQuery';
 import { useServices } from '../../hooks/useServices';
 import { useAccount } from '../../hooks/useSession';
-import { createCachedQuery } from '../../services/api/query';
+import { createChallengesQuery } from '../../services/challenges/createChallengesQuery';
 import { space } from '../../theme';
 
 export function ChallengesScreen(): ReactNode {
@@ -19,12 +19,7 @@ export function ChallengesScreen(): ReactNode {
   const navigation = useNavigation();
   const { device } = useServices();
   const { user } = useAccount();
-  const query = useQuery(
-    useMemo(
-      () => createCachedQuery('challenges', (api) => api.listChallenges(device.getTimeZone())),
-      [device],
-    ),
-  );
+  const query = useQuery(useMemo(() => createChallengesQuery(device), [device]));
 
   function replaceChallenge(joined: Challenge): void {
     query.updateData((challenges) =>
@@ -62,7 +57,7 @@ export function ChallengesScreen(): ReactNode {
               icon="trophy-outline"
               title={t('challenges.emptyTitle')}
               message={t('challenges.emptyMessage')}
-              action={{ label: t('challenges.refresh'), onPress: query.reload }}
+              action={{ label: t('common.refresh'), onPress: query.reload }}
             />
           }
         />

@@ -24,7 +24,7 @@ export function OrganizedRacesScreen({ navigation }: ScreenProps<'OrganizedRaces
             style={styles.action}
           />
           <Button
-            label={t('organizer.races.createChallenge')}
+            label={t('challenges.create')}
             variant="outline"
             onPress={() => navigation.navigate('CreateChallenge')}
             style={styles.action}

@@ -3,9 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListScreen, QueryView } from '../../components/layout';
+import { BibDialog } from '../../components/organizer/BibDialog';
 import { ExportButton } from '../../components/organizer/ExportButton';
 import { RegistrationCard } from '../../components/organizer/RegistrationCard';
-import { BibDialog, WithdrawDialog } from '../../components/organizer/registrationDialogs';
+import { WithdrawDialog } from '../../components/organizer/WithdrawDialog';
 import { EmptyState } from '../../components/ui';
 import { useRegistrations } from '../../hooks/useRegistrations';
 import type { ScreenProps } from '../../navigation/types';

@@ -6,9 +6,7 @@ import { PagedListScreen } from '../../components/layout';
 import { RaceCard } from '../../components/race/RaceCard';
 import { EmptyState } from '../../components/ui';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { createPagedQuery } from '../../services/api/query';
-
-const racesQuery = createPagedQuery('races', (api, cursor) => api.listRaces(cursor));
+import { racesQuery } from '../../services/races/raceQueries';
 
 export function RaceListScreen(): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +26,7 @@ export function RaceListScreen(): ReactNode {
           icon="flag-outline"
           title={t('races.list.emptyTitle')}
           message={t('races.list.emptyMessage')}
-          action={{ label: t('races.list.refresh'), onPress: query.reload }}
+          action={{ label: t('common.refresh'), onPress: query.reload }}
         />
       }
     />

@@ -65,7 +65,7 @@ test('expands a row to its pace, paused time and splits', async () => {
 
   expect(screen.getByLabelText('Pace: 4:11 /km')).toBeOnTheScreen();
   expect(screen.getByLabelText('Paused: 0:00')).toBeOnTheScreen();
-  expect(screen.getByText('4:11 /km')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Checkpoint 1: 4:03, 4:11 /km')).toBeOnTheScreen();
 });
 
 test('keeps the rows and the time of the last reply while the server is unreachable', async () => {
