@@ -59,6 +59,9 @@ export function replayTrace({
   };
   if (!plan) return totals;
   const progress = getRaceProgress(state, plan);
-  const { isValid, missingCheckpointOrders } = getVerdict(progress, plan, true);
+  const { isValid, missingCheckpointOrders } = getVerdict(progress, plan, {
+    hasStartedInWindow: true,
+    hasFinishedAfterClosing: false,
+  });
   return { ...totals, isValid, missingCheckpointOrders, finishElapsedMs: progress.finishElapsedMs };
 }

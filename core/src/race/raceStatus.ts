@@ -17,15 +17,23 @@ export function getStartWindowPhase(startWindow: StartWindow, epochMs: number): 
   return epochMs <= Date.parse(startWindow.startWindowTo) ? 'open' : 'ended';
 }
 
-export interface RaceTimeline extends StartWindow {
+export interface RaceSchedule extends StartWindow {
+  /** When the organizer published the results. The phone does not know it. */
+  closedAt?: string | null;
+}
+
+/** The time at which the race closed, or will close by itself. */
+export function getClosingMs({ startWindowTo, closedAt }: RaceSchedule): number {
+  const latestClosingMs = Date.parse(startWindowTo) + RACE_CLOSING_DELAY_MS;
+  return closedAt ? Math.min(latestClosingMs, Date.parse(closedAt)) : latestClosingMs;
+}
+
+export interface RaceTimeline extends Required<RaceSchedule> {
   publishedAt: string | null;
-  /** When the organizer published the results. */
-  closedAt: string | null;
 }
 
 export function getRaceStatus(race: RaceTimeline, nowMs: number): RaceStatus {
   if (race.publishedAt === null) return 'draft';
-  const closesAtMs = Date.parse(race.startWindowTo) + RACE_CLOSING_DELAY_MS;
-  if (race.closedAt !== null || nowMs >= closesAtMs) return 'closed';
+  if (race.closedAt !== null || nowMs >= getClosingMs(race)) return 'closed';
   return getStartWindowPhase(race, nowMs) === 'upcoming' ? 'published' : 'live';
 }

@@ -12,12 +12,12 @@ import {
   type TrackingState,
 } from '../tracking';
 import { getRaceProgress } from './raceProgress';
-import { getStartWindowPhase, type StartWindow } from './raceStatus';
+import { getClosingMs, getStartWindowPhase, type RaceSchedule } from './raceStatus';
 import { getCheckpointSplits, getKilometreSplits, toOfficialSeconds } from './splits';
 import { getVerdict } from './validity';
 
 /** What timing a run needs to know of its race. */
-export interface RaceTiming extends StartWindow {
+export interface RaceTiming extends RaceSchedule {
   plan: TimingPlan;
 }
 
@@ -36,6 +36,15 @@ export type RunOutcome = RunTotals &
 
 export function getPausedSeconds(segments: Segment[], elapsedMs: number): number {
   return Math.round(getPausedMs(segments, elapsedMs) / MS_PER_SECOND);
+}
+
+/** Whether the race had closed when the run's moving time was `elapsedMs`, by its recorded times. */
+export function isAfterClosing(
+  race: RaceSchedule,
+  segments: Segment[],
+  elapsedMs: number,
+): boolean {
+  return getEpochMsAtElapsed(segments, elapsedMs) > getClosingMs(race);
 }
 
 function getRaceResult(finishElapsedMs: number, segments: Segment[], plan: TimingPlan): RaceResult {
@@ -68,8 +77,12 @@ export function getRunOutcome(
 
   const { plan } = race;
   const progress = getRaceProgress(state, plan);
-  const hasStartedInWindow = getStartWindowPhase(race, getEpochMsAtElapsed(segments, 0)) === 'open';
-  const { isValid, ...rejection } = getVerdict(progress, plan, hasStartedInWindow);
+  const { finishElapsedMs } = progress;
+  const { isValid, ...rejection } = getVerdict(progress, plan, {
+    hasStartedInWindow: getStartWindowPhase(race, getEpochMsAtElapsed(segments, 0)) === 'open',
+    hasFinishedAfterClosing:
+      finishElapsedMs !== null && isAfterClosing(race, segments, finishElapsedMs),
+  });
   const passages = progress.passages.map(({ order, elapsedMs }) => ({
     order,
     passedAt: new Date(getEpochMsAtElapsed(segments, elapsedMs)).toISOString(),
@@ -81,10 +94,10 @@ export function getRunOutcome(
     passages,
     finishOrder: plan.checkpoints.length - 1,
   };
-  if (!isValid || progress.finishElapsedMs === null) return outcome;
+  if (!isValid || finishElapsedMs === null) return outcome;
   return {
     ...outcome,
-    result: getRaceResult(progress.finishElapsedMs, segments, plan),
+    result: getRaceResult(finishElapsedMs, segments, plan),
     splits: getCheckpointSplits(progress.rankedElapsedMs, plan.checkpoints),
   };
 }

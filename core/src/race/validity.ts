@@ -1,7 +1,8 @@
 import type { TimingPlan } from '../tracking';
 import type { RaceProgress } from './raceProgress';
 
-export type RejectionReason = 'missing_checkpoints' | 'moved_while_paused' | 'outside_start_window';
+export type RejectionReason =
+  'missing_checkpoints' | 'moved_while_paused' | 'outside_start_window' | 'race_closed';
 
 export interface Verdict {
   isValid: boolean;
@@ -9,11 +10,16 @@ export interface Verdict {
   missingCheckpointOrders: number[];
 }
 
+interface ScheduleFacts {
+  hasStartedInWindow: boolean;
+  hasFinishedAfterClosing: boolean;
+}
+
 /** A run that is still recording becomes valid at its finish passage, and stays valid. */
 export function getVerdict(
   progress: RaceProgress,
   plan: TimingPlan,
-  hasStartedInWindow: boolean,
+  { hasStartedInWindow, hasFinishedAfterClosing }: ScheduleFacts,
 ): Verdict {
   const passedOrders = new Set(progress.passages.map(({ order }) => order));
   const missingCheckpointOrders = plan.checkpoints
@@ -24,5 +30,6 @@ export function getVerdict(
   if (!hasStartedInWindow) rejectionReasons.push('outside_start_window');
   if (missingCheckpointOrders.length > 0) rejectionReasons.push('missing_checkpoints');
   if (progress.hasMovedWhilePaused) rejectionReasons.push('moved_while_paused');
+  if (hasFinishedAfterClosing) rejectionReasons.push('race_closed');
   return { isValid: rejectionReasons.length === 0, rejectionReasons, missingCheckpointOrders };
 }

@@ -22,7 +22,7 @@ async function findEligibleRace(
   if (raceId === null) return null;
   await lockRaceShared(client, raceId);
   const isEligible = (await selectEligibility(client, key, raceId)) === 'eligible';
-  return isEligible ? selectOptionalTimedRace(client, raceId) : null;
+  return isEligible ? selectOptionalTimedRace(client, key, raceId) : null;
 }
 
 /**

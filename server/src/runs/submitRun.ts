@@ -27,7 +27,7 @@ async function requireEligibleRace(
   key: RunKey,
   raceId: string,
 ): Promise<TimedRace> {
-  const race = await selectOptionalTimedRace(client, raceId);
+  const race = await selectOptionalTimedRace(client, key, raceId);
   if (!race) throw createNotFoundError('Race');
   await lockRegistration(client, key.userId, raceId);
   const eligibility = await selectEligibility(client, key, raceId);

@@ -4,12 +4,19 @@ import type { PoolClient } from 'pg';
 import type { Queryable } from '../../db/pool';
 import type { RunKey, TimedRace } from '../types';
 
-/** Selects each published race as a `TimedRace`. Append a condition on `races.id` with AND. */
+/**
+ * Selects each published race as the `TimedRace` of run $1. Append a condition on `races.id` with
+ * AND. The closing does not apply to a result that already stands, as a phone's clock can be ahead.
+ */
 export const SELECT_TIMED_RACES = `
   SELECT json_build_object(
     'id', races.id,
     'startWindowFrom', races.start_window_from,
     'startWindowTo', races.start_window_to,
+    'closedAt', CASE
+      WHEN NOT EXISTS (SELECT 1 FROM results WHERE run_id = $1 AND status = 'finished')
+      THEN races.closed_at
+    END,
     'plan', courses.timing_plan
   ) AS race
   FROM races JOIN courses ON courses.race_id = races.id
@@ -17,11 +24,12 @@ export const SELECT_TIMED_RACES = `
 
 export async function selectOptionalTimedRace(
   client: PoolClient,
+  { id }: RunKey,
   raceId: string,
 ): Promise<TimedRace | null> {
   const { rows } = await client.query<{ race: TimedRace }>(
-    `${SELECT_TIMED_RACES} AND races.id = $1`,
-    [raceId],
+    `${SELECT_TIMED_RACES} AND races.id = $2`,
+    [id, raceId],
   );
   return rows[0]?.race ?? null;
 }
