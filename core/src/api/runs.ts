@@ -44,7 +44,8 @@ export const createRunSchema = z.object({
   raceId: idSchema.nullable().default(null),
   source: runSourceSchema,
   startedAt: timestampSchema,
-  timeZone: timeZoneSchema.default('UTC'),
+  /** A phone can name a zone that the server lacks, and refusing it would lose the run. */
+  timeZone: timeZoneSchema.default('UTC').catch('UTC'),
   /** The health store's id of an imported workout. */
   sourceId: createTextSchema(200, 'sourceId must not be empty').optional(),
   /** Trusted only for an import without a route. */

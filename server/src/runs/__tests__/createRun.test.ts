@@ -63,6 +63,14 @@ describe('creating a run', () => {
     expect(rows).toEqual([{ local_date: expectedDate }]);
   });
 
+  test('accepts a run in a time zone that the server lacks', async () => {
+    const runner = await createTestUser(server);
+
+    const run = await uploadRun(runner, { ...FREE_RUN, timeZone: 'GMT+0200' });
+
+    expect(run).toMatchObject({ status: 'finished', distanceM: 400 });
+  });
+
   test.each([-30, 30])("accepts a run that is %i days from the server's clock", async (days) => {
     const runner = await createTestUser(server);
     const startedAt = INITIAL_NOW_MS + days * MS_PER_DAY;
