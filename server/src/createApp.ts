@@ -9,6 +9,7 @@ import { createDashboardRouter } from './dashboard/routes';
 import { createHealthRouter } from './health/routes';
 import { createErrorHandler } from './http/createErrorHandler';
 import { createNotFoundError } from './http/HttpError';
+import { preventCaching } from './http/preventCaching';
 import { logRequests } from './logging/logRequests';
 import { createRacesRouter } from './races/routes';
 import { createRankingRouter } from './ranking/routes';
@@ -29,6 +30,8 @@ export function createApp(context: AppContext, { rankingCacheTtlMs }: AppOptions
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
 
   app.use(createRankingRouter(context, rankingCacheTtlMs));
+
+  app.use(preventCaching);
   app.use(createHealthRouter(context));
   app.use(createAuthRouter(context));
 

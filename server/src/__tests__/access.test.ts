@@ -52,6 +52,17 @@ test.each(ROUTE_TABLE)('%s succeeds with %s access', async (route, access, prepa
   expect(reply.status).toBeOneOf([200, 201, 204]);
 });
 
+test.each(ROUTE_TABLE.filter(([route]) => !route.includes(':slug')))(
+  '%s must not be stored in an HTTP cache',
+  async (route, _access, prepareRequest) => {
+    const owner = await createOrganizer();
+
+    const { headers } = await sendRequest(owner, route, await prepareRequest(owner, server));
+
+    expect(headers.get('Cache-Control')).toBe('no-store');
+  },
+);
+
 describe.each([
   ['no token', 401, selectRows('user', 'organizer', 'owner'), async () => server.anonymous],
   ["another organizer's token", 404, selectRows('owner'), createOrganizer],
