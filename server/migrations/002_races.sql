@@ -30,8 +30,9 @@ CREATE TABLE courses (
   length_m integer NOT NULL CHECK (length_m > 0),
   checkpoint_spacing_m integer NOT NULL CHECK (checkpoint_spacing_m >= 200),
   gpx_track_count integer NOT NULL CHECK (gpx_track_count > 0),
-  -- The result of `createTimingPlan`, stored at Publish.
-  timing_plan jsonb
+  -- The result of `createTimingPlan`, stored at Publish. Each point batch reads it whole, and
+  -- unlike jsonb, json needs no conversion for that.
+  timing_plan json
 );
 
 CREATE TABLE checkpoints (

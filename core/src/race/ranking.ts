@@ -45,6 +45,21 @@ function compareUnranked(first: AthleteResult, second: AthleteResult): number {
   );
 }
 
+function summarizeLastPassage(
+  rankedElapsedMs: number[],
+  checkpoints: TimedCheckpoint[],
+): Pick<RankingEntry, 'lastCheckpointOrder' | 'elapsedSeconds' | 'paceSecPerKm'> {
+  const lastCheckpointOrder = rankedElapsedMs.length - 1;
+  const elapsedMs = rankedElapsedMs[lastCheckpointOrder];
+  if (elapsedMs === undefined) {
+    return { lastCheckpointOrder: null, elapsedSeconds: null, paceSecPerKm: null };
+  }
+  const elapsedSeconds = toOfficialSeconds(elapsedMs);
+  const distanceM = getPassageDistanceM(checkpoints, lastCheckpointOrder);
+  const paceSecPerKm = getAveragePaceSecPerKm(elapsedSeconds * MS_PER_SECOND, distanceM);
+  return { lastCheckpointOrder, elapsedSeconds, paceSecPerKm };
+}
+
 /** Copies each field by name, because the entry is public and `athlete` may hold more. */
 function createEntry(
   { bib, name, categoryLabel, status, rankedElapsedMs, pausedSeconds }: ListedAthlete,
@@ -52,16 +67,8 @@ function createEntry(
   checkpoints: TimedCheckpoint[],
 ): RankingEntry {
   const splits = getCheckpointSplits(rankedElapsedMs, checkpoints);
-  const entry = { position, bib, name, categoryLabel, status, pausedSeconds, splits };
-  const lastCheckpointOrder = rankedElapsedMs.length - 1;
-  const elapsedMs = rankedElapsedMs[lastCheckpointOrder];
-  if (elapsedMs === undefined) {
-    return { ...entry, lastCheckpointOrder: null, elapsedSeconds: null, paceSecPerKm: null };
-  }
-  const elapsedSeconds = toOfficialSeconds(elapsedMs);
-  const distanceM = getPassageDistanceM(checkpoints, lastCheckpointOrder);
-  const paceSecPerKm = getAveragePaceSecPerKm(elapsedSeconds * MS_PER_SECOND, distanceM);
-  return { ...entry, lastCheckpointOrder, elapsedSeconds, paceSecPerKm };
+  const lastPassage = summarizeLastPassage(rankedElapsedMs, checkpoints);
+  return { position, bib, name, categoryLabel, status, pausedSeconds, splits, ...lastPassage };
 }
 
 /** Exact ties share a position and are listed by bib. Withdrawn athletes are left out. */

@@ -1,5 +1,3 @@
-import BigNumber from 'bignumber.js';
-
 import type { Checkpoint } from '../course';
 import { MS_PER_SECOND } from '../time';
 import { getAveragePaceSecPerKm, type RunTotals, type TrackingState } from '../tracking';
@@ -18,9 +16,9 @@ interface SplitBoundary {
   seconds: number;
 }
 
-/** Official times are rounded up to the whole second. */
+/** Official times are rounded up to the whole second. `elapsedMs` is an integer, so this is exact. */
 export function toOfficialSeconds(elapsedMs: number): number {
-  return new BigNumber(elapsedMs).shiftedBy(-3).integerValue(BigNumber.ROUND_CEIL).toNumber();
+  return Math.ceil(elapsedMs / MS_PER_SECOND);
 }
 
 /** Splits are differences of rounded times, so they add up to the total. */

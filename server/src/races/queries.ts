@@ -55,17 +55,6 @@ export async function selectOptionalRace(
   return rows[0] ? toRaceRecord(rows[0]) : null;
 }
 
-export async function selectOptionalRaceBySlug(
-  db: Queryable,
-  slug: string,
-): Promise<RaceRecord | null> {
-  const { rows } = await db.query<RaceRow>(
-    `SELECT ${RACE_COLUMNS} FROM races WHERE public_slug = $1`,
-    [slug],
-  );
-  return rows[0] ? toRaceRecord(rows[0]) : null;
-}
-
 /** Returns the id of the new draft, or null when the organizer's account no longer exists. */
 export async function insertOptionalRace(
   client: PoolClient,

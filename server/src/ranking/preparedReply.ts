@@ -1,15 +1,14 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
-import { rankAthletes } from '@chipless/core';
+import type { Ranking } from '@chipless/core';
 import type { Request, Response } from 'express';
 
 import { renderLivePage } from './livePage';
-import type { RankingSnapshot } from './loadSnapshot';
 
 export type ReplyFormat = 'json' | 'html';
 
-/** A ranking that is computed, serialized and compressed once for all of its spectators. */
+/** A ranking that is serialized and compressed once for all of its spectators. */
 export interface PreparedReply {
   format: ReplyFormat;
   etag: string;
@@ -17,13 +16,22 @@ export interface PreparedReply {
   gzipBody: Buffer;
 }
 
-export async function prepareReply(
-  { updatedAt, race, athletes, checkpoints, etag }: RankingSnapshot,
+export type PreparedReplies = Record<ReplyFormat, PreparedReply>;
+
+async function prepareReply(
   format: ReplyFormat,
+  text: string,
+  etag: string,
 ): Promise<PreparedReply> {
-  const ranking = { updatedAt, race, entries: rankAthletes(athletes, checkpoints) };
-  const body = Buffer.from(format === 'json' ? JSON.stringify(ranking) : renderLivePage(ranking));
+  const body = Buffer.from(text);
   return { format, etag, body, gzipBody: await promisify(gzip)(body) };
+}
+
+export async function prepareReplies(ranking: Ranking, etag: string): Promise<PreparedReplies> {
+  return {
+    json: await prepareReply('json', JSON.stringify(ranking), etag),
+    html: await prepareReply('html', renderLivePage(ranking), etag),
+  };
 }
 
 /** Express replies 304 when the request's If-None-Match has the ETag. */

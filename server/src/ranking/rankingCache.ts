@@ -1,12 +1,17 @@
 import { LRUCache } from 'lru-cache';
 
-import { loadSnapshot, type RankingSnapshot } from './loadSnapshot';
-import { type PreparedReply, prepareReply, type ReplyFormat } from './preparedReply';
+import { loadRanking, loadRankingVersion, type RankingVersion } from './loadRanking';
+import {
+  type PreparedReplies,
+  type PreparedReply,
+  prepareReplies,
+  type ReplyFormat,
+} from './preparedReply';
 import type { AppContext } from '../context';
 
 const MAX_ENTRY_COUNT = 500;
 
-/** A reply is keyed by its content, so only its `updatedAt` can be this old. */
+/** A reply is keyed by its version, so only its `updatedAt` can be this old. */
 const REPLY_TTL_MS = 5000;
 
 interface RankingCache {
@@ -16,35 +21,33 @@ interface RankingCache {
 }
 
 /**
- * Reads a race from the database at most once in `ttlMs`, and reuses the reply while the data is
- * unchanged. It holds promises, so concurrent requests share the work. A `ttlMs` of 0 disables it.
+ * Reads a race's version from the database at most once in `ttlMs`, and reuses the replies while it
+ * is unchanged. Concurrent requests share the work. A `ttlMs` of 0 disables it.
  */
 export function createRankingCache(context: AppContext, ttlMs: number): RankingCache {
   const forceRefresh = ttlMs === 0;
-  const snapshots = new LRUCache<string, Promise<RankingSnapshot | null>>({
+  const versions = new LRUCache<string, Promise<RankingVersion | null>>({
     max: MAX_ENTRY_COUNT,
     ttl: ttlMs,
-    ttlAutopurge: true,
-    memoMethod: (slug) => loadSnapshot(context, slug),
+    memoMethod: (slug) => loadRankingVersion(context, slug),
   });
-  const replies = new LRUCache<string, Promise<PreparedReply>>({
+  const repliesByEtag = new LRUCache<string, PreparedReplies, RankingVersion>({
     max: MAX_ENTRY_COUNT,
     ttl: REPLY_TTL_MS,
     ttlAutopurge: true,
+    // Without this, evicting an entry that is still being prepared fails the waiting requests.
+    ignoreFetchAbort: true,
+    fetchMethod: async (etag, _staleReplies, { context: version }) =>
+      prepareReplies(await loadRanking(context, version), etag),
   });
 
   return {
     async getReply(slug, format) {
-      const snapshot = await snapshots.memo(slug, { forceRefresh });
-      if (!snapshot) return null;
-      const key = `${format} ${snapshot.etag}`;
-      let reply = replies.get(key);
-      if (!reply || forceRefresh) {
-        reply = prepareReply(snapshot, format);
-        replies.set(key, reply);
-      }
-      return reply;
+      const version = await versions.memo(slug, { forceRefresh });
+      if (!version) return null;
+      const options = { context: version, forceRefresh };
+      return (await repliesByEtag.forceFetch(version.etag, options))[format];
     },
-    clear: () => snapshots.clear(),
+    clear: () => versions.clear(),
   };
 }

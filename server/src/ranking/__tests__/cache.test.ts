@@ -23,7 +23,7 @@ test('shares one database read between concurrent requests', async () => {
 
   await Promise.all([cache.getReply(publicSlug, 'json'), cache.getReply(publicSlug, 'html')]);
 
-  expect(query.mock.calls.filter(([, values]) => values.includes(publicSlug))).toHaveLength(1);
+  expect(query.mock.calls.filter(([{ values }]) => values?.includes(publicSlug))).toHaveLength(1);
 });
 
 test('reuses the reply when a new read finds the same data', async () => {

@@ -1,7 +1,7 @@
 import { type Race, RACE_CLOSING_DELAY_MS } from '@chipless/core';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { createPublishedRace, startRacer } from '../../../test/races';
+import { createPublishedRace, registerRunner, startRacer } from '../../../test/races';
 import { setUpTestServer } from '../../../test/setUpTestServer';
 import { INITIAL_NOW_MS } from '../../../test/testServer';
 import { createTestUser } from '../../../test/users';
@@ -103,12 +103,27 @@ describe.each(['/races/:slug/ranking', '/live/:slug'])('GET %s', (route) => {
     expect((await revalidateReply(firstReply)).status).toBe(304);
   });
 
-  test('replies in full after a passage', async () => {
+  test('replies 304 after an upload without a passage', async () => {
     const ada = await startRacer(server, race, 'Ada');
-    await ada.runPast(1000);
+    await ada.runPast(0);
     const firstReply = await fetchRoute();
 
-    await ada.runPast(2000);
+    await ada.runPast(500);
+
+    expect((await revalidateReply(firstReply)).status).toBe(304);
+  });
+
+  test.each([
+    ['a passage', (ada) => ada.runPast(1000)],
+    ['a change of name', (ada) => ada.patch('/me', { displayName: 'Ada L.' })],
+    ['a withdrawal', (ada) => organizer.post(`/registrations/${ada.registration.id}/withdraw`)],
+    ['a registration', () => registerRunner(organizer, race.id)],
+    ['the closing', () => organizer.post(`/races/${race.id}/close`)],
+  ])('replies in full after %s', async (_title, changeRanking) => {
+    const ada = await startRacer(server, race, 'Ada');
+    const firstReply = await fetchRoute();
+
+    await changeRanking(ada);
 
     expect((await revalidateReply(firstReply)).status).toBe(200);
   });
