@@ -1,11 +1,13 @@
 import { MAX_COURSE_LENGTH_M, MAX_COURSE_POINT_COUNT, MIN_COURSE_LENGTH_M } from '../api/limits';
 import {
+  getDistanceM,
   getPositionAtOffset,
   type LinePosition,
   type MeasuredLine,
   measureLine,
   type LineVertex,
   simplifyLine,
+  toLatLng,
   toLinePosition,
 } from '../geo';
 import { CourseError } from './CourseError';
@@ -18,9 +20,17 @@ function removeRepeatedPositions(track: LinePosition[]): LinePosition[] {
   });
 }
 
+/** `measureLine` would hold a vertex for each position, and a file can have 240,000 of them. */
+function getTrackLengthM(track: LinePosition[]): number {
+  return track.reduce((lengthM, position, index) => {
+    const previous = track[index - 1] ?? position;
+    return lengthM + getDistanceM(toLatLng(previous), toLatLng(position));
+  }, 0);
+}
+
 /** Measures the whole `track`, then simplifies it. Throws when its length is outside the limits. */
 export function createCourseLine(track: LinePosition[]): CourseLine {
-  const lengthM = Math.round(measureLine(track).lengthM);
+  const lengthM = Math.round(getTrackLengthM(track));
   if (lengthM < MIN_COURSE_LENGTH_M) {
     throw new CourseError(
       'course_too_short',

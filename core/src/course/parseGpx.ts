@@ -83,7 +83,8 @@ export function parseGpx(text: string): GpxContent {
   const parser = new XMLParser({
     ignoreAttributes: false,
     attributeNamePrefix: '',
-    removeNSPrefix: true,
+    // Unlike `removeNSPrefix`, this does not also split the name of every attribute.
+    transformTagName: (name) => name.slice(name.indexOf(':') + 1),
     processEntities: false,
     jPath: false,
     stopNodes: OPAQUE_ELEMENT_PATHS,

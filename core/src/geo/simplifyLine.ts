@@ -1,6 +1,6 @@
 import simplify from 'simplify-js';
 
-import { getVector } from './coordinates';
+import { getVector, type LatLng } from './coordinates';
 import { type LinePosition, toLatLng } from './line';
 
 const INITIAL_TOLERANCE_M = 0.5;
@@ -14,14 +14,26 @@ interface ProjectedPoint {
   position: LinePosition;
 }
 
-function simplifyInSlices(points: ProjectedPoint[], toleranceM: number): ProjectedPoint[] {
-  const keptPoints = points.slice(0, 1);
-  for (let index = 0; index < points.length - 1; index += MAX_SLICE_LENGTH) {
-    const slice = points.slice(index, index + MAX_SLICE_LENGTH + 1);
+function projectPosition(origin: LatLng, position: LinePosition): ProjectedPoint {
+  const { eastM, northM } = getVector(origin, toLatLng(position));
+  return { x: eastM, y: northM, position };
+}
+
+function simplifyInSlices(
+  line: LinePosition[],
+  origin: LatLng,
+  toleranceM: number,
+): LinePosition[] {
+  const keptPositions = line.slice(0, 1);
+  for (let index = 0; index < line.length - 1; index += MAX_SLICE_LENGTH) {
+    const points = line
+      .slice(index, index + MAX_SLICE_LENGTH + 1)
+      .map((position) => projectPosition(origin, position));
     // simplify-js returns the objects that it receives, although its types drop `position`.
-    keptPoints.push(...(simplify(slice, toleranceM) as ProjectedPoint[]).slice(1));
+    const keptPoints = simplify(points, toleranceM) as ProjectedPoint[];
+    keptPositions.push(...keptPoints.slice(1).map(({ position }) => position));
   }
-  return keptPoints;
+  return keptPositions;
 }
 
 /** Douglas-Peucker simplification to at most `maxPointCount` points. Both ends are always kept. */
@@ -30,14 +42,11 @@ export function simplifyLine(line: LinePosition[], maxPointCount: number): LineP
   if (!firstPosition || line.length <= maxPointCount) return line;
 
   const origin = toLatLng(firstPosition);
-  let points = line.map((position) => {
-    const { eastM, northM } = getVector(origin, toLatLng(position));
-    return { x: eastM, y: northM, position };
-  });
+  let simplifiedLine = line;
   let toleranceM = INITIAL_TOLERANCE_M;
-  while (points.length > Math.max(2, maxPointCount)) {
-    points = simplifyInSlices(points, toleranceM);
+  while (simplifiedLine.length > Math.max(2, maxPointCount)) {
+    simplifiedLine = simplifyInSlices(simplifiedLine, origin, toleranceM);
     toleranceM *= 2;
   }
-  return points.map(({ position }) => position);
+  return simplifiedLine;
 }

@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { constants, setPriority } from 'node:os';
 import { promisify } from 'node:util';
 
 import { CourseError } from '@chipless/core';
@@ -8,7 +9,13 @@ import pLimit from 'p-limit';
 /** A file of up to this many characters takes about 15 ms, far less than starting a process. */
 const MAX_IN_PROCESS_LENGTH = 100_000;
 
-const CHILD_PROCESS_ARGUMENTS = ['--require', 'tsx/cjs', 'gpxProcess.cjs'];
+/** The small young generation saves about 25 MB. */
+const CHILD_PROCESS_ARGUMENTS = [
+  '--max-semi-space-size=2',
+  '--require',
+  'tsx/cjs',
+  'gpxProcess.cjs',
+];
 const CHILD_PROCESS_TIMEOUT_MS = 30_000;
 
 /** One child process at a time bounds the memory and the CPU that imports take. */
@@ -20,8 +27,11 @@ async function readInChildProcess(gpx: string): Promise<GpxResult> {
     cwd: import.meta.dirname,
     timeout: CHILD_PROCESS_TIMEOUT_MS,
   });
+  const { pid, stdin } = execution.child;
+  // When the cores are busy, live races go first. `pid` is undefined when the start failed.
+  if (pid !== undefined) setPriority(pid, constants.priority.PRIORITY_BELOW_NORMAL);
   // A write fails only when the child has ended, and `execution` then rejects with the cause.
-  execution.child.stdin?.on('error', () => {}).end(gpx);
+  stdin?.on('error', () => {}).end(gpx);
   return JSON.parse((await execution).stdout);
 }
 
