@@ -3,11 +3,11 @@ import type { NavigationProp, NavigationState, PartialState } from '@react-navig
 import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 
 import { advanceSeconds, waitUntilIdle } from './eventLoop';
+import { type Element, getLabel } from './labels';
 import { os } from './os';
 import type { StackRoutes } from '../src/navigation/types';
 
 type Label = string | RegExp;
-type Element = ReturnType<typeof screen.getByLabelText>;
 
 /** The topmost dialog, or else the whole app. */
 function getReachableArea(): ReturnType<typeof within> {
@@ -28,9 +28,7 @@ function getControl(label: Label, role?: string): Element {
       .filter((element) => (role ? getRole(element) === role : getRole(element) !== undefined));
   const [control, ...others] = listControls(label);
   if (control && others.length === 0) return control;
-  const labels = listControls(/./).map(
-    ({ props }) => props['aria-label'] ?? props.accessibilityLabel,
-  );
+  const labels = listControls(/./).map(getLabel);
   throw new Error(`Expected one control with the label ${label} among: ${labels.join(' | ')}`);
 }
 

@@ -5,9 +5,11 @@ import { DIRECT_API_URL } from './server';
 import { runCommand, sendToServer } from './serverHost/client';
 
 export { INITIAL_NOW_MS, setTime, setTimeZone } from './clock';
+export { getMetric, listLabels } from './labels';
 export { launchPhone, launchSignedInPhone, type Phone, type SignedInPhone } from './phone';
-export { getMetric, launchOnRaceRunScreen, launchOnRunScreen, pressFirstStart } from './runScreen';
+export { launchOnRaceRunScreen, launchOnRunScreen, pressFirstStart } from './runScreen';
 export { server } from './server';
+export { signInByCode, submitSignInCode } from './signIn';
 export { API_URL };
 
 globalThis.fetch = async (input, init = {}) => {

@@ -1,5 +1,4 @@
 import type { CreateRaceRequest, Race } from '@chipless/core';
-import { screen } from '@testing-library/react-native';
 
 import { launchSignedInPhone, type Phone, type SignedInPhone } from './phone';
 import { server } from './server';
@@ -15,7 +14,7 @@ export async function launchOnRaceRunScreen(
   overrides?: Partial<CreateRaceRequest>,
 ): Promise<{ phone: SignedInPhone; race: Race }> {
   const user = await server.createUser();
-  const race = await server.registerRunner(user, (await server.createRace(overrides)).id);
+  const race = await server.createRegisteredRace(user, overrides);
   const phone = await launchSignedInPhone({ user });
   await phone.openScreen('Run', { raceId: race.id });
   return { phone, race };
@@ -25,10 +24,4 @@ export async function launchOnRaceRunScreen(
 export async function pressFirstStart(phone: Phone): Promise<void> {
   await phone.press('Start');
   await phone.press('Continue');
-}
-
-/** Returns the value and unit of the visible metric `label`, such as "0.20 km". */
-export function getMetric(label: string): string {
-  const { props } = screen.getByLabelText(new RegExp(`^${label}: `));
-  return props['aria-label'].slice(`${label}: `.length);
 }

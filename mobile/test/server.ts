@@ -35,6 +35,13 @@ async function registerRunner(user: TestUser, raceId: string): Promise<Race> {
   return (await user.get(`/races/${raceId}`)).body;
 }
 
+async function createRegisteredRace(
+  user: TestUser,
+  overrides?: Partial<CreateRaceRequest>,
+): Promise<Race> {
+  return registerRunner(user, (await createRace(overrides)).id);
+}
+
 function uploadRun(user: TestUser, options: RunOptions): Promise<Run> {
   return runCommand('uploadRun', user.token, options);
 }
@@ -56,6 +63,7 @@ export const server = {
   createOrganizer,
   createRace,
   registerRunner,
+  createRegisteredRace,
   uploadRun,
   readSignInCode,
   runSql,

@@ -1,14 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchPhone, server } from '../../mobile/test';
+import { launchPhone, signInByCode } from '../../mobile/test';
 
 test('1. First use: Home shows its empty states, and no location permission has been requested', async () => {
   const phone = await launchPhone();
 
-  await phone.typeText('E-mail', 'ada@example.test');
-  await phone.press('E-mail me a code');
-  await phone.typeText('Code', await server.readSignInCode('ada@example.test'));
-  await phone.press('Verify code');
+  await signInByCode(phone, 'ada@example.test');
   await phone.typeText('Name', 'Ada Runner');
   await phone.press('Continue');
   await phone.press('Agree and continue');

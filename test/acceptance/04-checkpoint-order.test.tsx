@@ -5,9 +5,8 @@ import { screen } from '@testing-library/react-native';
 import { INITIAL_NOW_MS, launchSignedInPhone, server } from '../../mobile/test';
 
 test('4. Checkpoint order: a run that skips the second of 3 is rejected with "Checkpoint 2 missing"', async () => {
-  const race = await server.createRace({ gpx: createGpx(createStraightLine(4000)) });
   const user = await server.createUser();
-  await server.registerRunner(user, race.id);
+  await server.createRegisteredRace(user, { gpx: createGpx(createStraightLine(4000)) });
   const run = await server.uploadRun(user, {
     line: createDetourLine(4000, 2000, 100),
     startedAt: INITIAL_NOW_MS - 30 * MS_PER_MINUTE,

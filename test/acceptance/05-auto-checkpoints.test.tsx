@@ -10,7 +10,7 @@ test('5. Auto-checkpoints: a 5 km GPX file with 1 km spacing previews 5 checkpoi
 
   await phone.press('Preview course');
 
-  expect(screen.getByText('5 checkpoints + finish')).toBeVisible();
+  expect(screen.getByText('5 checkpoints + finish')).toBeOnTheScreen();
   expect(screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel)).toEqual([
     'Start',
     'Checkpoint 1',

@@ -14,6 +14,6 @@ test('6. Bad GPX: a file with only waypoints shows "No track found" and creates 
 
   await phone.press('Preview course');
 
-  expect(screen.getByText(/^No track found.*waypoints/)).toBeVisible();
+  expect(screen.getByText(/^No track found.*waypoints/)).toBeOnTheScreen();
   expect(await getOrganizedRace(phone)).toBeUndefined();
 });

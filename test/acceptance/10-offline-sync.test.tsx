@@ -5,7 +5,7 @@ import { launchSignedInPhone, pressFirstStart, server } from '../../mobile/test'
 
 test('10. Offline sync: a race run in airplane mode uploads on reconnection, and its passages appear in the results', async () => {
   const user = await server.createUser();
-  const race = await server.registerRunner(user, (await server.createRace()).id);
+  const race = await server.createRegisteredRace(user);
   const getResults = async () =>
     (await server.anonymous.get(`/races/${race.publicSlug}/ranking`)).body.entries;
   const phone = await launchSignedInPhone({ user });
@@ -20,12 +20,12 @@ test('10. Offline sync: a race run in airplane mode uploads on reconnection, and
   await phone.hold('Finish', 1.2);
   await phone.advanceSeconds(3);
 
-  expect(screen.getByText('Waiting to upload')).toBeVisible();
+  expect(screen.getByText('Waiting to upload')).toBeOnTheScreen();
   expect(await getResults()).not.toContainEqual(expect.objectContaining({ status: 'finished' }));
 
   await phone.setAirplaneMode(false);
 
-  expect(screen.getByText('Official')).toBeVisible();
+  expect(screen.getByText('Official')).toBeOnTheScreen();
   expect(await getResults()).toMatchObject([
     {
       position: 1,

@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useClockValue } from '../../hooks/useClockValue';
-import { canStartRace } from '../../services/races/participation';
+import { useStartableRace } from '../../hooks/useStartableRace';
 import { radius, space, useColors } from '../../theme';
 import { Icon, IconCircle, Text, Touchable } from '../ui';
 
@@ -14,7 +13,7 @@ export function MainActionCard({ upcomingRaces }: { upcomingRaces: RaceSummary[]
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation();
-  const race = useClockValue((nowMs) => upcomingRaces.find((item) => canStartRace(item, nowMs)));
+  const race = useStartableRace(upcomingRaces);
   const kind = race ? 'race' : 'freeRun';
   const label = t(`home.mainAction.${kind}.label`);
 

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
-import { useServices } from '../../hooks/useServices';
+import { useQueuedRuns } from '../../hooks/useQueuedRuns';
 import type { QueuedRun } from '../../services/upload/types';
 import { Notice } from '../ui';
 
@@ -34,7 +33,7 @@ function UploadBanner({
 }
 
 export function UploadBanners(): ReactNode {
-  const { runs } = useStore(useServices().uploadQueue.store);
+  const runs = useQueuedRuns();
   return (
     <>
       <UploadBanner state="failed" runs={runs.filter((run) => run.failureMessage !== null)} />

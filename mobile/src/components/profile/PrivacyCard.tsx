@@ -1,5 +1,6 @@
 import { formatDate } from '@chipless/core';
-import { type ReactNode, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConsentExplanation } from './ConsentExplanation';
@@ -18,6 +19,9 @@ export function PrivacyCard(): ReactNode {
   const [dialog, setDialog] = useState<'consent' | 'tracks' | null>(null);
   const [areTracksDeleted, setAreTracksDeleted] = useState(false);
   const consentGrant = useAction(() => session.updateUser({ locationConsent: true }));
+
+  // On another screen the user can record or import a new track.
+  useFocusEffect(useCallback(() => setAreTracksDeleted(false), []));
 
   async function deleteTracks(): Promise<void> {
     await accountActions.deleteTracks();

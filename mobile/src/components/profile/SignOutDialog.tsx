@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { useOpenRunStatus } from '../../hooks/useOpenRunStatus';
+import { useQueuedRuns } from '../../hooks/useQueuedRuns';
 import { useServices } from '../../hooks/useServices';
 import { joinSentences } from '../../i18n/joinSentences';
 import { ConfirmDialog } from '../ui';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { accountActions, uploadQueue } = useServices();
+  const { accountActions } = useServices();
   const isRunOpen = useOpenRunStatus() !== null;
-  const queuedRunCount = useStore(uploadQueue.store, ({ runs }) => runs.length);
-  const pendingRunCount = queuedRunCount + (isRunOpen ? 1 : 0);
+  const pendingRunCount = useQueuedRuns().length + (isRunOpen ? 1 : 0);
   return (
     <ConfirmDialog
       title={t('profile.signOut.confirmTitle')}

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useClockValue } from '../../hooks/useClockValue';
 import { useOpenRunStatus } from '../../hooks/useOpenRunStatus';
-import { canStartRace, getParticipation } from '../../services/races/participation';
+import { useParticipation } from '../../hooks/useParticipation';
+import { useStartableRace } from '../../hooks/useStartableRace';
 import { radius, space, useColors } from '../../theme';
 import { Button, Metric, Text } from '../ui';
 
@@ -16,8 +16,8 @@ export function BibFooter({ race }: { race: RaceSummary }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation();
-  const canStart = useClockValue((nowMs) => canStartRace(race, nowMs));
-  const isWaiting = useClockValue((nowMs) => getParticipation(race, nowMs) === 'waiting');
+  const canStart = useStartableRace([race]) !== undefined;
+  const isWaiting = useParticipation(race) === 'waiting';
   const isRunOpen = useOpenRunStatus() !== null;
   const { registration } = race;
   if (!registration || registration.status === 'withdrawn') return null;

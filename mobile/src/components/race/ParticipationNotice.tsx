@@ -2,8 +2,8 @@ import { formatDateTime, type RaceSummary } from '@chipless/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useClockValue } from '../../hooks/useClockValue';
-import { getParticipation, type Participation } from '../../services/races/participation';
+import { useParticipation } from '../../hooks/useParticipation';
+import { type Participation } from '../../services/races/participation';
 import type { Tone } from '../../theme';
 import { Notice } from '../ui';
 
@@ -11,6 +11,7 @@ const NOTICE_TONES: Partial<Record<Participation, Tone>> = {
   full: 'warning',
   disqualified: 'error',
   finished: 'primary',
+  resultQueued: 'primary',
   waiting: 'primary',
   ready: 'primary',
   retry: 'warning',
@@ -19,7 +20,7 @@ const NOTICE_TONES: Partial<Record<Participation, Tone>> = {
 /** Says whether the user can start `race`, and why not. Renders nothing while they can register. */
 export function ParticipationNotice({ race }: { race: RaceSummary }): ReactNode {
   const { t } = useTranslation();
-  const participation = useClockValue((nowMs) => getParticipation(race, nowMs));
+  const participation = useParticipation(race);
   if (participation === 'unregistered') return null;
   return (
     <Notice

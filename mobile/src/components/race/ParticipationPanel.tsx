@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ParticipationNotice } from './ParticipationNotice';
 import { RegistrationForm } from './RegistrationForm';
-import { useClockValue } from '../../hooks/useClockValue';
-import { getParticipation } from '../../services/races/participation';
+import { useParticipation } from '../../hooks/useParticipation';
 
 interface ParticipationPanelProps {
   race: RaceSummary;
@@ -12,7 +11,7 @@ interface ParticipationPanelProps {
 }
 
 export function ParticipationPanel({ race, onRegister }: ParticipationPanelProps): ReactNode {
-  const canRegister = useClockValue((nowMs) => getParticipation(race, nowMs) === 'unregistered');
+  const canRegister = useParticipation(race) === 'unregistered';
   return canRegister ? (
     <RegistrationForm onSubmit={onRegister} />
   ) : (

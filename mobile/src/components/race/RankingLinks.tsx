@@ -3,15 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAction } from '../../hooks/useAction';
-import { useServices } from '../../hooks/useServices';
-import { ActionRow, Card, ErrorNotice } from '../ui';
+import { ActionRow, Card } from '../ui';
+import { ShareLinkRow } from './ShareLinkRow';
 
 export function RankingLinks({ race, slug }: { race: RaceSummary; slug: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { apiUrl, sharing } = useServices().device;
-  const share = useAction(() => sharing.shareText(`${apiUrl}/live/${slug}`));
+
   return (
     <Card>
       <ActionRow
@@ -19,13 +17,7 @@ export function RankingLinks({ race, slug }: { race: RaceSummary; slug: string }
         label={race.status === 'closed' ? t('races.detail.results') : t('races.detail.liveRanking')}
         onPress={() => navigation.navigate('Ranking', { slug, ownBib: race.registration?.bib })}
       />
-      <ActionRow
-        icon="share-social-outline"
-        label={t('races.detail.share')}
-        description={t('races.detail.shareDescription')}
-        onPress={share.execute}
-      />
-      <ErrorNotice error={share.error} />
+      <ShareLinkRow slug={slug} />
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getCheckpointLabel } from '../../i18n/getCheckpointLabel';
+import { getValidFinishMs } from '../../services/recording/liveMetrics';
 import { Notice } from '../ui';
 
 interface RaceAlertsProps {
@@ -35,7 +36,7 @@ export function RaceAlerts({ plan, progress }: RaceAlertsProps): ReactNode {
           })}
         />
       )}
-      {progress.finishElapsedMs !== null && (
+      {getValidFinishMs(progress) !== null && (
         <Notice
           tone="primary"
           icon="flag-outline"

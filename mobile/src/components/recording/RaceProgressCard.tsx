@@ -9,12 +9,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useRanking } from '../../hooks/useRanking';
-import { getDistanceToNextCheckpointM } from '../../services/recording/liveMetrics';
+import {
+  getDistanceToNextCheckpointM,
+  getValidFinishMs,
+} from '../../services/recording/liveMetrics';
 import type { RunRace } from '../../services/tracking/types';
 import { space } from '../../theme';
 import { Card, DistanceMetric, Metric, MetricRow, ProgressBar } from '../ui';
 
-const UNKNOWN_VALUE = '–';
+const NO_VALUE = '–';
 
 interface RaceProgressCardProps {
   race: RunRace;
@@ -29,7 +32,7 @@ function PositionMetric({ race }: { race: RunRace }): ReactNode {
   const rankedEntries = data?.entries.filter(({ position }) => position !== null) ?? [];
   const position = rankedEntries.find(({ bib }) => bib === race.bib)?.position;
   const label = t('run.race.position');
-  if (error || !position) return <Metric label={label} value={UNKNOWN_VALUE} />;
+  if (error || !position) return <Metric label={label} value={NO_VALUE} />;
   return (
     <Metric
       label={label}
@@ -45,12 +48,13 @@ function NextTargetMetric({
   progress,
 }: RaceProgressCardProps): ReactNode {
   const { t } = useTranslation();
-  const { finishElapsedMs, nextOrder } = progress;
-  if (finishElapsedMs !== null) {
+  const { nextOrder } = progress;
+  if (nextOrder === null) {
+    const finishMs = getValidFinishMs(progress);
     return (
       <Metric
         label={t('run.race.raceTime')}
-        value={formatDuration(toOfficialSeconds(finishElapsedMs))}
+        value={finishMs === null ? NO_VALUE : formatDuration(toOfficialSeconds(finishMs))}
       />
     );
   }

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BackgroundPermissionDialog } from './BackgroundPermissionDialog';
+import { OpenRaceNotice } from './OpenRaceNotice';
 import { StartInstructions } from './StartInstructions';
 import { StartIssuesCard } from './StartIssuesCard';
 import { StartLayout } from './StartLayout';
-import { useClockValue } from '../../hooks/useClockValue';
 import { isLocationIssue, useRunStart } from '../../hooks/useRunStart';
 import { useAccount } from '../../hooks/useSession';
-import { canStartRace } from '../../services/races/participation';
+import { useStartableRace } from '../../hooks/useStartableRace';
 import { ParticipationNotice } from '../race/ParticipationNotice';
 import { Button, ErrorNotice, Notice, Text } from '../ui';
 
@@ -20,7 +20,8 @@ const START_BUTTON_HEIGHT = 62;
 export function StartPanel({ race }: { race: Race | null }): ReactNode {
   const { t } = useTranslation();
   const hasConsent = useAccount().user.locationConsent;
-  const isRaceBlocked = useClockValue((nowMs) => race !== null && !canStartRace(race, nowMs));
+  const startableRace = useStartableRace(race ? [race] : []);
+  const isRaceBlocked = race !== null && startableRace === undefined;
   const { failure, answerExplanation, ...start } = useRunStart(race);
 
   const footer = (
@@ -49,6 +50,7 @@ export function StartPanel({ race }: { race: Race | null }): ReactNode {
 
   return (
     <StartLayout title={race?.name ?? t('run.freeRun')} footer={footer}>
+      {race === null && <OpenRaceNotice />}
       <StartIssuesCard
         hasConsent={hasConsent}
         locationIssue={isLocationIssue(failure) ? failure : null}

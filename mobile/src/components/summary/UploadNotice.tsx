@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { useAction } from '../../hooks/useAction';
+import { useQueuedRuns } from '../../hooks/useQueuedRuns';
 import { useServices } from '../../hooks/useServices';
 import { ErrorNotice, Notice } from '../ui';
 
@@ -10,7 +10,7 @@ import { ErrorNotice, Notice } from '../ui';
 export function UploadNotice({ runId }: { runId: string }): ReactNode {
   const { t } = useTranslation();
   const { uploadQueue } = useServices();
-  const queuedRun = useStore(uploadQueue.store, ({ runs }) => runs.find(({ id }) => id === runId));
+  const queuedRun = useQueuedRuns().find(({ id }) => id === runId);
   const retry = useAction(() => uploadQueue.retryUpload(runId));
 
   if (!queuedRun) return null;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView, ScrollScreen } from '../../components/layout';
 import { RouteMap } from '../../components/map/RouteMap';
 import { RaceCard } from '../../components/race/RaceCard';
-import { RankingLinks } from '../../components/race/RankingLinks';
+import { ShareLinkRow } from '../../components/race/ShareLinkRow';
 import { ActionRow, Card, Notice } from '../../components/ui';
 import { useRace } from '../../hooks/useRace';
 import type { ScreenProps } from '../../navigation/types';
@@ -24,8 +24,8 @@ export function ManageRaceScreen({ route, navigation }: ScreenProps<'ManageRace'
             <Notice tone="primary" message={t('organizer.manage.published')} />
           )}
           <RaceCard race={race} onPress={() => navigation.navigate('RaceDetail', { raceId })} />
-          {race.publicSlug !== null && <RankingLinks race={race} slug={race.publicSlug} />}
           <Card>
+            {race.publicSlug !== null && <ShareLinkRow slug={race.publicSlug} />}
             <ActionRow
               icon="people-outline"
               label={t('organizer.manage.registrations')}
@@ -33,7 +33,7 @@ export function ManageRaceScreen({ route, navigation }: ScreenProps<'ManageRace'
               onPress={() => navigation.navigate('Registrations', { raceId })}
             />
             <ActionRow
-              icon="stopwatch-outline"
+              icon="podium-outline"
               label={t('organizer.manage.results')}
               description={t('organizer.manage.resultsHint')}
               onPress={() => navigation.navigate('Results', { raceId })}

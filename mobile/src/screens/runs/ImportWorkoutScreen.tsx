@@ -1,6 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { ListScreen, QueryView } from '../../components/layout';
 import { Text } from '../../components/ui';
@@ -8,6 +7,7 @@ import { ImportDialog } from '../../components/workout/ImportDialog';
 import { NoWorkoutsState } from '../../components/workout/NoWorkoutsState';
 import { WorkoutCard } from '../../components/workout/WorkoutCard';
 import { useQuery } from '../../hooks/useQuery';
+import { useQueuedRuns } from '../../hooks/useQueuedRuns';
 import { useServices } from '../../hooks/useServices';
 import type { Workout } from '../../services/device/health';
 import {
@@ -18,10 +18,10 @@ import {
 
 export function ImportWorkoutScreen(): ReactNode {
   const { t } = useTranslation();
-  const { device, uploadQueue } = useServices();
+  const { device } = useServices();
   const workoutList = useQuery(useMemo(() => createWorkoutsQuery(device.health), [device]));
   const importState = useQuery(importStateQuery);
-  const queuedRuns = useStore(uploadQueue.store, ({ runs }) => runs);
+  const queuedRuns = useQueuedRuns();
   const [selectedWorkout, setSelectedWorkout] = useState<Workout | null>(null);
 
   async function reloadWorkouts(): Promise<void> {

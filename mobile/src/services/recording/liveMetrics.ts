@@ -53,3 +53,9 @@ export function getDistanceToNextCheckpointM(
   const point = getLastAcceptedPoint(tracking);
   return Math.max(legM - legCoveredM, point ? getDistanceM(point, next) : 0);
 }
+
+/** Returns null before the finish, and after one that cannot make a result. */
+export function getValidFinishMs(progress: RaceProgress): number | null {
+  const isValid = progress.skippedOrders.length === 0 && !progress.hasMovedWhilePaused;
+  return isValid ? progress.finishElapsedMs : null;
+}

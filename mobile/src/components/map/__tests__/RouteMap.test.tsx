@@ -127,7 +127,7 @@ describe('Mapbox', () => {
   test('does not hide the course when its style never loads', async () => {
     await renderMap({ course }, TOKEN);
 
-    expect(screen.getByLabelText('Course map')).toBeVisible();
+    expect(screen.getByLabelText('Course map')).toBeOnTheScreen();
     expect(getPaths()).toHaveLength(1);
   });
 

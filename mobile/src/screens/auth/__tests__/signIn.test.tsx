@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchPhone, server } from '../../../../test';
+import { launchPhone, server, submitSignInCode } from '../../../../test';
 
 const EMAIL = 'ada@example.test';
 const PASSWORD = 'correct horse';
@@ -20,8 +20,7 @@ async function launchAndRequestCode(typedEmail = EMAIL) {
 
 async function launchFirstUse() {
   const phone = await launchAndRequestCode();
-  await phone.typeText('Code', await server.readSignInCode(EMAIL));
-  await phone.press('Verify code');
+  await submitSignInCode(phone, EMAIL);
   return phone;
 }
 
@@ -76,8 +75,7 @@ describe('e-mail code', () => {
     const user = await server.createUser({ displayName: 'Ada Runner' });
     const phone = await launchAndRequestCode(` ${user.email.toUpperCase()}  `);
 
-    await phone.typeText('Code', await server.readSignInCode(user.email));
-    await phone.press('Verify code');
+    await submitSignInCode(phone, user.email);
 
     expect(screen.getByText('Ada Runner')).toBeOnTheScreen();
   });
@@ -96,8 +94,7 @@ describe('e-mail code', () => {
     const phone = await launchAndRequestCode();
     await phone.advanceSeconds(601);
 
-    await phone.typeText('Code', await server.readSignInCode(EMAIL));
-    await phone.press('Verify code');
+    await submitSignInCode(phone, EMAIL);
 
     expect(screen.getByText(/The code is wrong or has expired/)).toBeOnTheScreen();
   });
@@ -107,8 +104,7 @@ describe('e-mail code', () => {
     await phone.advanceSeconds(601);
 
     await phone.press('Send a new code');
-    await phone.typeText('Code', await server.readSignInCode(EMAIL));
-    await phone.press('Verify code');
+    await submitSignInCode(phone, EMAIL);
 
     expect(phone.getScreenName()).toBe('Onboarding');
   });

@@ -41,11 +41,10 @@ test('hides "My races" from a runner', async () => {
 
 test('shows the last loaded week, races and challenges after an offline launch', async () => {
   const user = await server.createOrganizer();
-  const race = await server.createRace({
+  await server.createRegisteredRace(user, {
     startWindowFrom: new Date(INITIAL_NOW_MS + MS_PER_DAY).toISOString(),
     startWindowTo: new Date(INITIAL_NOW_MS + 2 * MS_PER_DAY).toISOString(),
   });
-  await server.registerRunner(user, race.id);
   const { body: challenge } = await user.post('/challenges', {
     name: 'March 50',
     targetKm: 50,
@@ -84,8 +83,7 @@ test('starts a free run offline with nothing cached', async () => {
 
 test('starts a registered race offline although its screen was never opened', async () => {
   const user = await server.createUser();
-  const race = await server.createRace();
-  await server.registerRunner(user, race.id);
+  const race = await server.createRegisteredRace(user);
   const phone = await launchSignedInPhone({ user });
   await phone.setAirplaneMode(true);
   await phone.relaunchApp();

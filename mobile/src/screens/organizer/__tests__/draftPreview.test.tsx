@@ -48,7 +48,7 @@ test('says that only the first of several tracks is used', async () => {
 
   await phone.press('Preview course');
 
-  expect(screen.getByText('The file has 2 tracks. Only the first is used.')).toBeVisible();
+  expect(screen.getByText('The file has 2 tracks. Only the first is used.')).toBeOnTheScreen();
 });
 
 describe('dragging', () => {
@@ -60,7 +60,7 @@ describe('dragging', () => {
 
     await dragCheckpoint(phone, 2, { translationX: 12, translationY: -0.505 * POINTS_PER_KM });
 
-    expect(screen.getByText('Checkpoint 2 at 2.50 km')).toBeVisible();
+    expect(screen.getByText('Checkpoint 2 at 2.50 km')).toBeOnTheScreen();
   });
 
   test('stops before the next checkpoint', async () => {
@@ -68,7 +68,7 @@ describe('dragging', () => {
 
     await dragCheckpoint(phone, 2, { translationY: -2 * POINTS_PER_KM });
 
-    expect(screen.getByText('Checkpoint 2 at 2.95 km')).toBeVisible();
+    expect(screen.getByText('Checkpoint 2 at 2.95 km')).toBeOnTheScreen();
   });
 
   test('only selects the checkpoint on a tap', async () => {
@@ -76,7 +76,7 @@ describe('dragging', () => {
 
     await dragCheckpoint(phone, 2, { translationY: 3 });
 
-    expect(screen.getByText('Checkpoint 2 at 2.00 km')).toBeVisible();
+    expect(screen.getByText('Checkpoint 2 at 2.00 km')).toBeOnTheScreen();
   });
 
   test('moves nothing when the system cancels the gesture', async () => {
@@ -84,7 +84,7 @@ describe('dragging', () => {
 
     await dragCheckpoint(phone, 2, { translationY: 20 }, State.CANCELLED);
 
-    expect(screen.getByText('Checkpoint 2 at 2.00 km')).toBeVisible();
+    expect(screen.getByText('Checkpoint 2 at 2.00 km')).toBeOnTheScreen();
   });
 
   test('moves the Start of a marathon by 80 m after zooming in', async () => {
@@ -95,7 +95,7 @@ describe('dragging', () => {
 
     await dragCheckpoint(phone, 0, { translationY: -28 });
 
-    expect(screen.getByText('Start at 0.08 km')).toBeVisible();
+    expect(screen.getByText('Start at 0.08 km')).toBeOnTheScreen();
   });
 });
 
@@ -107,7 +107,7 @@ describe('the checkpoint list', () => {
     await phone.press('Finish');
     await dragCheckpoint(phone, 5, { translationY: 0.095 * 4 * POINTS_PER_KM });
 
-    expect(screen.getByText('Finish at 4.90 km')).toBeVisible();
+    expect(screen.getByText('Finish at 4.90 km')).toBeOnTheScreen();
   });
 
   test('moves one of the checkpoints that laps put on one spot', async () => {
@@ -127,8 +127,8 @@ describe('the checkpoint list', () => {
     await phone.press('Checkpoint 2');
     await phone.press('Delete checkpoint');
 
-    expect(screen.getByText('4 checkpoints + finish')).toBeVisible();
-    expect(screen.getByText('Checkpoint 2 at 3.00 km')).toBeVisible();
+    expect(screen.getByText('4 checkpoints + finish')).toBeOnTheScreen();
+    expect(screen.getByText('Checkpoint 2 at 3.00 km')).toBeOnTheScreen();
   });
 
   test.each(['Start', 'Finish'])('does not offer to delete %s', async (label) => {
@@ -165,7 +165,7 @@ describe('a draft with a deleted checkpoint', () => {
     await phone.press('Publish');
     await phone.press('Publish race');
 
-    expect(screen.getByText(/can't reach the server/)).toBeVisible();
+    expect(screen.getByText(/can't reach the server/)).toBeOnTheScreen();
     expect(await getOrganizedRace(phone)).toMatchObject({ status: 'draft' });
   });
 
@@ -176,8 +176,8 @@ describe('a draft with a deleted checkpoint', () => {
     await phone.typeText('Race name', 'Harbour Run');
     await phone.press('Save details');
 
-    expect(screen.getByText('Harbour Run')).toBeVisible();
-    expect(screen.getByText('4 checkpoints + finish')).toBeVisible();
+    expect(screen.getByText('Harbour Run')).toBeOnTheScreen();
+    expect(screen.getByText('4 checkpoints + finish')).toBeOnTheScreen();
   });
 
   test('gets new checkpoints when its spacing changes', async () => {
@@ -187,7 +187,7 @@ describe('a draft with a deleted checkpoint', () => {
     await phone.typeText('Checkpoint spacing (km)', '2.5');
     await phone.press('Save details');
 
-    expect(screen.getByText('2 checkpoints + finish')).toBeVisible();
+    expect(screen.getByText('2 checkpoints + finish')).toBeOnTheScreen();
   });
 
   test('is unchanged when the organizer goes back and discards the edit', async () => {

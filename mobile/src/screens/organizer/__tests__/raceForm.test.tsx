@@ -20,10 +20,10 @@ describe('fields', () => {
 
     await phone.press('Preview course');
 
-    expect(screen.getByText('Enter a race name')).toBeVisible();
-    expect(screen.getByText('Choose a GPX file')).toBeVisible();
-    expect(screen.getByText('Checkpoints must be at least 200 m apart')).toBeVisible();
-    expect(screen.getByText('Enter a capacity from 1 to 50')).toBeVisible();
+    expect(screen.getByText('Enter a race name')).toBeOnTheScreen();
+    expect(screen.getByText('Choose a GPX file')).toBeOnTheScreen();
+    expect(screen.getByText('Checkpoints must be at least 200 m apart')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a capacity from 1 to 50')).toBeOnTheScreen();
   });
 
   test('removes an error as soon as its field is corrected', async () => {
@@ -34,7 +34,7 @@ describe('fields', () => {
     await phone.typeText('Race name', 'Riverside Run');
 
     expect(screen.queryByText('Enter a race name')).toBeNull();
-    expect(screen.getByText('Choose a GPX file')).toBeVisible();
+    expect(screen.getByText('Choose a GPX file')).toBeOnTheScreen();
   });
 
   test('accepts a decimal comma and stray spaces', async () => {
@@ -62,7 +62,7 @@ describe('fields', () => {
 
     await phone.press('Preview course');
 
-    expect(screen.getByText('1,000 can be read in two ways. Enter 1000 or 1')).toBeVisible();
+    expect(screen.getByText('1,000 can be read in two ways. Enter 1000 or 1')).toBeOnTheScreen();
   });
 });
 
@@ -77,7 +77,7 @@ describe('start window', () => {
 
     await phone.press('Preview course');
 
-    expect(screen.getByText('Sat 20 Mar 2027, 08:30–09:30')).toBeVisible();
+    expect(screen.getByText('Sat 20 Mar 2027, 08:30–09:30')).toBeOnTheScreen();
     expect(await getOrganizedRace(phone)).toMatchObject({
       timeZone,
       startWindowFrom,
@@ -105,7 +105,7 @@ describe('start window', () => {
 
     await phone.press('Preview course');
 
-    expect(screen.getByText('The start window must close after it opens')).toBeVisible();
+    expect(screen.getByText('The start window must close after it opens')).toBeOnTheScreen();
   });
 });
 
@@ -121,7 +121,7 @@ describe('GPX file', () => {
 
     await phone.press('Preview course');
 
-    expect(screen.getByText('5.00 km')).toBeVisible();
+    expect(screen.getByText('5.00 km')).toBeOnTheScreen();
   });
 
   test('is refused past 10 MB without being read', async () => {
@@ -133,7 +133,7 @@ describe('GPX file', () => {
 
     await phone.press('GPX file');
 
-    expect(screen.getByText(/^video.mp4 is larger than 10 MB/)).toBeVisible();
+    expect(screen.getByText(/^video.mp4 is larger than 10 MB/)).toBeOnTheScreen();
     expect(file.readBytes).not.toHaveBeenCalled();
   });
 
@@ -141,7 +141,7 @@ describe('GPX file', () => {
     const phone = await launchOrganizerPhone();
     await fillRaceForm(phone, '<kml></kml>', 'course.kml');
     await phone.press('Preview course');
-    expect(screen.getByText(/^No track found/)).toBeVisible();
+    expect(screen.getByText(/^No track found/)).toBeOnTheScreen();
 
     await pickFile(phone, 'GPX file', 'course.gpx', accentedGpx);
 
@@ -153,7 +153,7 @@ describe('GPX file', () => {
 
     await phone.press('GPX file');
 
-    expect(screen.getByText('course.gpx')).toBeVisible();
+    expect(screen.getByText('course.gpx')).toBeOnTheScreen();
   });
 });
 
@@ -187,7 +187,7 @@ describe('age brackets', () => {
 
     await phone.press('Save');
 
-    expect(screen.getByText('The age brackets Under 20 and Juniors overlap')).toBeVisible();
+    expect(screen.getByText('The age brackets Under 20 and Juniors overlap')).toBeOnTheScreen();
   });
 });
 
@@ -196,7 +196,7 @@ describe('typed input', () => {
     const phone = await openFilledForm();
     await phone.setAirplaneMode(true);
     await phone.press('Preview course');
-    expect(screen.getByText(/can't reach the server/)).toBeVisible();
+    expect(screen.getByText(/can't reach the server/)).toBeOnTheScreen();
     await phone.setAirplaneMode(false);
 
     await phone.press('Preview course');
@@ -218,7 +218,7 @@ describe('typed input', () => {
     await phone.goBack();
     await phone.press('Cancel');
 
-    expect(screen.getByDisplayValue('Riverside Run')).toBeVisible();
+    expect(screen.getByDisplayValue('Riverside Run')).toBeOnTheScreen();
   });
 
   test('is dropped when the organizer goes back and confirms', async () => {

@@ -122,6 +122,17 @@ describe('privacy', () => {
     expect(screen.getByText('Your raw tracks are deleted.')).toBeOnTheScreen();
     expect((await phone.user.get(`/runs/${run.id}`)).body.route).toEqual([]);
   });
+
+  test('no longer says that the tracks are deleted after the user has left Profile', async () => {
+    const phone = await openProfile();
+    await phone.press('Delete raw tracks');
+    await phone.press('Delete tracks');
+
+    await phone.press('Start a run');
+    await phone.goBack();
+
+    expect(screen.queryByText('Your raw tracks are deleted.')).toBeNull();
+  });
 });
 
 describe('sign-out', () => {

@@ -3,7 +3,7 @@ import { createStraightLine } from '@chipless/core/test/geometry';
 import type { TestUser } from '@chipless/server/test/users';
 import { screen } from '@testing-library/react-native';
 
-import { INITIAL_NOW_MS, launchSignedInPhone, server } from '../../../../test';
+import { INITIAL_NOW_MS, launchSignedInPhone, listLabels, server } from '../../../../test';
 
 async function createAthlete(race: Race, displayName: string) {
   const user = await server.createUser({ displayName });
@@ -34,7 +34,7 @@ async function openRanking() {
 }
 
 function getRowLabels() {
-  return screen.getAllByLabelText(/, Bib \d/).map(({ props }) => props.accessibilityLabel);
+  return listLabels(/, Bib \d/);
 }
 
 test("lists each athlete's standing and marks the viewer's row", async () => {
@@ -56,6 +56,16 @@ test('reorders within 5 s of a passage', async () => {
     expect.stringContaining('Position 1, Ben'),
     expect.stringContaining('Position 2, Ada'),
   ]);
+});
+
+test('lists a DNF last, with no position', async () => {
+  const { phone, race, ben } = await openRanking();
+  const startedAt = INITIAL_NOW_MS - 15 * MS_PER_MINUTE;
+  await server.uploadRun(ben, { raceId: race.id, line: createStraightLine(2100), startedAt });
+
+  await phone.advanceSeconds(5);
+
+  expect(getRowLabels().at(-1)).toMatch(/^Ben, .*Checkpoint 2.*DNF$/);
 });
 
 test('expands a row to its pace, paused time and splits', async () => {

@@ -1,5 +1,5 @@
 import { type CreateRaceRequest, MS_PER_MINUTE } from '@chipless/core';
-import { createStraightLine } from '@chipless/core/test/geometry';
+import { createGpx, createStraightLine } from '@chipless/core/test/geometry';
 import type { TestUser } from '@chipless/server/test/users';
 import { screen } from '@testing-library/react-native';
 
@@ -7,6 +7,7 @@ import {
   API_URL,
   INITIAL_NOW_MS,
   launchSignedInPhone,
+  listLabels,
   pressFirstStart,
   server,
   setTime,
@@ -75,6 +76,20 @@ describe('race list', () => {
   });
 });
 
+test('shows the course and the start window of a race', async () => {
+  await server.createRace();
+
+  await openRace();
+
+  expect(screen.getByLabelText('Course map')).toBeOnTheScreen();
+  expect(listLabels(/^(Distance|Checkpoints|Start \w+): /)).toEqual([
+    'Distance: 3.00 km',
+    'Checkpoints: 2 + start, finish',
+    'Start opens: 08:00',
+    'Start closes: 10:00',
+  ]);
+});
+
 describe('registration', () => {
   test('shows the bib and the category for the entered date of birth and sex', async () => {
     await server.createRace({ categories: [{ label: 'F30', sex: 'F', minAge: 30, maxAge: 39 }] });
@@ -86,6 +101,14 @@ describe('registration', () => {
 
     expect(screen.getByLabelText('Bib: 1')).toBeOnTheScreen();
     expect(screen.getByText('F30')).toBeOnTheScreen();
+  });
+
+  test('says what becomes public', async () => {
+    await server.createRace();
+
+    await openRace();
+
+    expect(screen.getByText(/^Your name, bib, category and times become public/)).toBeOnTheScreen();
   });
 
   test('is prefilled from the profile', async () => {
@@ -212,6 +235,45 @@ describe('registered runner', () => {
 
     expect(screen.getByText('The organizer withdrew you from this race.')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Bib: 1')).toBeNull();
+  });
+});
+
+describe('an attempt that waits for upload', () => {
+  async function recordOfflineAttempt(distanceM: number) {
+    const user = await server.createUser();
+    const race = await server.createRegisteredRace(user, {
+      gpx: createGpx(createStraightLine(300)),
+    });
+    const phone = await openRace({ user });
+    await phone.setAirplaneMode(true);
+    await phone.startRun(race);
+    await phone.lockScreen();
+    await phone.moveAlongLine(createStraightLine(distanceM), { intervalMs: 5000 });
+    await phone.unlockScreen();
+    await phone.finishRun();
+    return phone;
+  }
+
+  test('replaces Start with a notice when it has a result', async () => {
+    await recordOfflineAttempt(340);
+
+    expect(screen.getByText('Your result appears once your run has uploaded.')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Start')).toBeNull();
+  });
+
+  test("removes the race from Home's main action when it has a result", async () => {
+    const phone = await recordOfflineAttempt(340);
+
+    await phone.goBack();
+    await phone.press('Home', 'tab');
+
+    expect(screen.getByText('Go for a run')).toBeOnTheScreen();
+  });
+
+  test('can be retried when it was abandoned', async () => {
+    const phone = await recordOfflineAttempt(100);
+
+    expect(phone.getControl('Start')).toBeEnabled();
   });
 });
 

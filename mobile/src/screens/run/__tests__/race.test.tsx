@@ -7,19 +7,25 @@ import {
 } from '@chipless/core/test/geometry';
 import { screen } from '@testing-library/react-native';
 
-import { getMetric, launchOnRaceRunScreen, pressFirstStart, server } from '../../../../test';
+import {
+  getMetric,
+  launchOnRaceRunScreen,
+  launchSignedInPhone,
+  pressFirstStart,
+  server,
+} from '../../../../test';
 
 /** Start, Checkpoints 1 and 2, and Finish. */
 const SHORT_COURSE = { gpx: createGpx(createStraightLine(900)), checkpointSpacingM: 300 };
 const SPARSE_FIXES = { intervalMs: 5000 };
 
-async function launchRacing(course = SHORT_COURSE) {
+async function launchWithOpenRaceRun(course = SHORT_COURSE) {
   const { phone, race } = await launchOnRaceRunScreen(course);
   await phone.startRun(race);
   return { phone, race };
 }
 
-async function moveLocked(phone, line) {
+async function moveWhileLocked(phone, line) {
   await phone.lockScreen();
   await phone.moveAlongLine(line, SPARSE_FIXES);
   await phone.unlockScreen();
@@ -44,13 +50,28 @@ describe('the start window', () => {
     expect(phone.getControl('Start')).toBeDisabled();
     expect(screen.getByText('The start has closed')).toBeOnTheScreen();
   });
+});
 
-  test('a race starts offline after a cold launch', async () => {
-    const { phone, race } = await launchOnRaceRunScreen();
+describe('a free run while a registered race is open', () => {
+  async function openFreeRun() {
+    const user = await server.createUser();
+    const race = await server.createRegisteredRace(user);
+    const phone = await launchSignedInPhone({ user });
     await phone.setAirplaneMode(true);
-    await phone.relaunchApp();
-    await phone.openScreen('Run', { raceId: race.id });
+    await phone.press('Start a run');
+    return { phone, race };
+  }
 
+  test('says that it is not ranked live, also offline', async () => {
+    await openFreeRun();
+
+    expect(screen.getByText("A free run isn't ranked live in Riverside 3K.")).toBeOnTheScreen();
+  });
+
+  test('can be exchanged for the race before Start', async () => {
+    const { phone, race } = await openFreeRun();
+
+    await phone.press('Go to race');
     await pressFirstStart(phone);
 
     expect(phone.getOpenRun().race.id).toBe(race.id);
@@ -59,36 +80,36 @@ describe('the start window', () => {
 
 describe('progress', () => {
   test('shows the checkpoints passed and the distance to the next', async () => {
-    const { phone } = await launchRacing();
+    const { phone } = await launchWithOpenRaceRun();
 
-    await moveLocked(phone, createStraightLine(395));
+    await moveWhileLocked(phone, createStraightLine(395));
 
     expect(getMetric('Checkpoints')).toBe('1 of 2');
     expect(getMetric('To next')).toBe('0.20 km');
   });
 
   test('measures the distance to the next checkpoint along the laps', async () => {
-    const { phone } = await launchRacing({
+    const { phone } = await launchWithOpenRaceRun({
       gpx: createGpx(createLapLine(400, 5)),
       checkpointSpacingM: 1250,
     });
 
-    await moveLocked(phone, createLapLine(400, 1));
+    await moveWhileLocked(phone, createLapLine(400, 1));
 
     expect(getMetric('To next')).toMatch(/^0\.8\d km$/);
   });
 
   test('shows the race time once the finish line is crossed', async () => {
-    const { phone } = await launchRacing();
+    const { phone } = await launchWithOpenRaceRun();
 
-    await moveLocked(phone, createStraightLine(1000));
+    await moveWhileLocked(phone, createStraightLine(1000));
 
     expect(screen.getByText('You crossed the finish line')).toBeOnTheScreen();
     expect(getMetric('Race time')).toBe('3:45');
   });
 
   test('a race that is interrupted again shows its time at Continue', async () => {
-    const { phone } = await launchRacing();
+    const { phone } = await launchWithOpenRaceRun();
     await phone.killProcess();
     await phone.advanceSeconds(900);
     await phone.relaunchApp();
@@ -103,8 +124,8 @@ describe('progress', () => {
   });
 
   test('the live position follows the ranking', async () => {
-    const { phone, race } = await launchRacing();
-    await moveLocked(phone, createStraightLine(320));
+    const { phone, race } = await launchWithOpenRaceRun();
+    await moveWhileLocked(phone, createStraightLine(320));
     await phone.advanceSeconds(5);
     expect(getMetric('Position')).toBe('1 of 1');
 
@@ -118,8 +139,8 @@ describe('progress', () => {
   });
 
   test('the live position is unknown while offline', async () => {
-    const { phone } = await launchRacing();
-    await moveLocked(phone, createStraightLine(320));
+    const { phone } = await launchWithOpenRaceRun();
+    await moveWhileLocked(phone, createStraightLine(320));
 
     await phone.setAirplaneMode(true);
     await phone.advanceSeconds(5);
@@ -130,8 +151,8 @@ describe('progress', () => {
 
 describe('alerts', () => {
   test('a passage plays a haptic', async () => {
-    const { phone } = await launchRacing();
-    await moveLocked(phone, createStraightLine(240));
+    const { phone } = await launchWithOpenRaceRun();
+    await moveWhileLocked(phone, createStraightLine(240));
     phone.haptics.length = 0;
 
     await phone.moveAlongLine(createLine([0, 240], [0, 320]), SPARSE_FIXES);
@@ -140,28 +161,37 @@ describe('alerts', () => {
   });
 
   test('a passage vibrates a locked phone', async () => {
-    const { phone } = await launchRacing();
-    await moveLocked(phone, createStraightLine(240));
+    const { phone } = await launchWithOpenRaceRun();
+    await moveWhileLocked(phone, createStraightLine(240));
     phone.haptics.length = 0;
 
-    await moveLocked(phone, createLine([0, 240], [0, 320]));
+    await moveWhileLocked(phone, createLine([0, 240], [0, 320]));
 
     expect(phone.haptics).toEqual(['vibration']);
   });
 
   test('names a missed checkpoint at the next passage', async () => {
-    const { phone } = await launchRacing();
+    const { phone } = await launchWithOpenRaceRun();
 
-    await moveLocked(phone, createDetourLine(620, 300, 100));
+    await moveWhileLocked(phone, createDetourLine(620, 300, 100));
 
     expect(screen.getByText('You missed Checkpoint 1')).toBeOnTheScreen();
   });
 
+  test('announces no finish and no race time after a missed checkpoint', async () => {
+    const { phone } = await launchWithOpenRaceRun();
+
+    await moveWhileLocked(phone, createDetourLine(1000, 300, 100));
+
+    expect(screen.queryByText('You crossed the finish line')).toBeNull();
+    expect(getMetric('Race time')).toBe('–');
+  });
+
   test('reports movement during a pause on the first fix after Resume', async () => {
-    const { phone } = await launchRacing();
-    await moveLocked(phone, createStraightLine(40));
+    const { phone } = await launchWithOpenRaceRun();
+    await moveWhileLocked(phone, createStraightLine(40));
     await phone.press('Pause');
-    await moveLocked(phone, createLine([0, 40], [0, 200]));
+    await moveWhileLocked(phone, createLine([0, 40], [0, 200]));
     await phone.press('Resume');
     await phone.advanceSeconds(1);
 

@@ -4,7 +4,13 @@ import { createDetourLine, createStraightLine } from '@chipless/core/test/geomet
 import { screen } from '@testing-library/react-native';
 import { ExerciseSegmentType } from 'react-native-health-connect';
 
-import { INITIAL_NOW_MS, launchSignedInPhone, server, type SignedInPhone } from '../../../../test';
+import {
+  INITIAL_NOW_MS,
+  launchSignedInPhone,
+  listLabels,
+  server,
+  type SignedInPhone,
+} from '../../../../test';
 import {
   addSession,
   healthConnectStore,
@@ -35,7 +41,7 @@ function addSessionAlongLine(line: LinePosition[], options = {}) {
 }
 
 async function registerForRace() {
-  return server.registerRunner(phone.user, (await server.createRace({ name: 'Harbour 3K' })).id);
+  return server.createRegisteredRace(phone.user, { name: 'Harbour 3K' });
 }
 
 async function openWorkout() {
@@ -54,9 +60,7 @@ describe('the list', () => {
     await phone.press('Dashboard');
     await phone.press('Import workout');
 
-    expect(
-      screen.getAllByLabelText(/ 2027, /).map(({ props }) => props.accessibilityLabel),
-    ).toEqual([
+    expect(listLabels(/ 2027, /)).toEqual([
       'Fri 5 Mar 2027, 09:00, 5.00 km, 25:00, 5:00 /km',
       'Fri 5 Feb 2027, 09:00, 5.00 km, 25:00, 5:00 /km',
     ]);

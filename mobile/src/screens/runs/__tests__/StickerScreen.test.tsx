@@ -44,7 +44,7 @@ test('draws no route once the track is deleted', async () => {
 });
 
 test('shows the official figures of a race run that went on past the finish', async () => {
-  const race = await server.registerRunner(phone.user, (await server.createRace()).id);
+  const race = await server.createRegisteredRace(phone.user);
 
   const sticker = await openSticker(await uploadRun(3400, race.id));
 
