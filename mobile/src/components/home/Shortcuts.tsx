@@ -53,6 +53,6 @@ export function Shortcuts(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingVertical: space.xs },
+  row: { flexDirection: 'row', gap: space.xs, paddingVertical: space.xs },
   shortcut: { flex: 1, alignItems: 'center', gap: space.xs },
 });

@@ -38,7 +38,9 @@ export function BibFooter({ race }: { race: RaceSummary }): ReactNode {
           <Text variant="overline" color="secondaryText">
             {t('races.entry.category')}
           </Text>
-          <Text variant="subheading">{registration.categoryLabel}</Text>
+          <Text variant="subheading" numberOfLines={2}>
+            {registration.categoryLabel}
+          </Text>
         </View>
         {(canStart || isWaiting) && (
           <Button

@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, gap: space.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  leading: { flex: 1 },
+  leading: { flex: 1, minWidth: 0 },
 });

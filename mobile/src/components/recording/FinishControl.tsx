@@ -48,7 +48,7 @@ export function FinishControl({ requiresHold, isBusy, onFinish }: FinishControlP
   return (
     <RoundControl
       label={label}
-      caption={requiresHold ? t('run.controls.holdToFinish') : label}
+      caption={requiresHold && !isBusy ? t('run.controls.holdToFinish') : label}
       fill="error"
       disabled={isBusy}
       onPressIn={() => setIsPressed(true)}

@@ -18,7 +18,7 @@ export function OpenRaceNotice(): ReactNode {
       tone="warning"
       icon="flag-outline"
       title={t('run.start.openRace.title')}
-      message={t('run.start.openRace.message', { name: race.name })}
+      message={t('run.start.openRace.message')}
       action={{
         label: t('run.start.openRace.action'),
         onPress: () => navigation.navigate('Run', { raceId: race.id }),

@@ -50,11 +50,11 @@ export function StartPanel({ race }: { race: Race | null }): ReactNode {
 
   return (
     <StartLayout title={race?.name ?? t('run.freeRun')} footer={footer}>
-      {race === null && <OpenRaceNotice />}
       <StartIssuesCard
         hasConsent={hasConsent}
         locationIssue={isLocationIssue(failure) ? failure : null}
       />
+      {race === null && <OpenRaceNotice />}
       <StartInstructions race={race} />
       {answerExplanation && <BackgroundPermissionDialog onAnswer={answerExplanation} />}
     </StartLayout>

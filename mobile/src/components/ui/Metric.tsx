@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Text } from './Text';
-import { space } from '../../theme';
+import { MAX_METRIC_FONT_SCALE, space } from '../../theme';
 
 export interface MetricProps {
   label: string;
@@ -21,13 +21,13 @@ export function Metric({
 }: MetricProps): ReactNode {
   return (
     <View accessible aria-label={`${label}: ${value} ${unit}`.trim()} style={style}>
-      <Text variant="overline" color="secondaryText">
+      <Text variant="overline" color="secondaryText" maxFontSizeMultiplier={MAX_METRIC_FONT_SCALE}>
         {label}
       </Text>
       <View style={styles.valueRow}>
         <Text variant={isLarge ? 'metricLarge' : 'metric'}>{value}</Text>
         {unit !== '' && (
-          <Text variant="label" color="secondaryText">
+          <Text variant="label" color="secondaryText" maxFontSizeMultiplier={MAX_METRIC_FONT_SCALE}>
             {unit}
           </Text>
         )}

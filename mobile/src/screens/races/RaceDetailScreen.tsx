@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { QueryView, ScrollScreen } from '../../components/layout';
 import { RouteMap } from '../../components/map/RouteMap';
 import { BibFooter } from '../../components/race/BibFooter';
-import { ParticipationPanel } from '../../components/race/ParticipationPanel';
+import { ParticipationNotice } from '../../components/race/ParticipationNotice';
 import { RaceFacts } from '../../components/race/RaceFacts';
 import { RaceStatusBadge } from '../../components/race/RaceStatusBadge';
 import { RankingLinks } from '../../components/race/RankingLinks';
+import { RegistrationPanel } from '../../components/race/RegistrationPanel';
 import { OpenRunBanner } from '../../components/recording/OpenRunBanner';
 import { Text } from '../../components/ui';
 import { useRace } from '../../hooks/useRace';
@@ -49,9 +50,10 @@ export function RaceDetailScreen({ route }: ScreenProps<'RaceDetail'>): ReactNod
               </Text>
               <RaceStatusBadge status={race.status} />
             </View>
+            {race.registration && <ParticipationNotice race={race} />}
             <RouteMap course={getRaceCourse(race)} height={MAP_HEIGHT} />
             <RaceFacts race={race} />
-            <ParticipationPanel race={race} onRegister={registerRunner} />
+            {!race.registration && <RegistrationPanel race={race} onRegister={registerRunner} />}
             {race.publicSlug !== null && <RankingLinks race={race} slug={race.publicSlug} />}
           </ScrollScreen>
           <BibFooter race={race} />
@@ -63,5 +65,5 @@ export function RaceDetailScreen({ route }: ScreenProps<'RaceDetail'>): ReactNod
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

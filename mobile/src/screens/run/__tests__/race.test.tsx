@@ -65,7 +65,7 @@ describe('a free run while a registered race is open', () => {
   test('says that it is not ranked live, also offline', async () => {
     await openFreeRun();
 
-    expect(screen.getByText("A free run isn't ranked live in Riverside 3K.")).toBeOnTheScreen();
+    expect(screen.getByText("A free run isn't in its live ranking.")).toBeOnTheScreen();
   });
 
   test('can be exchanged for the race before Start', async () => {

@@ -5,12 +5,13 @@ import { ParticipationNotice } from './ParticipationNotice';
 import { RegistrationForm } from './RegistrationForm';
 import { useParticipation } from '../../hooks/useParticipation';
 
-interface ParticipationPanelProps {
+interface RegistrationPanelProps {
   race: RaceSummary;
   onRegister: (request: CreateRegistrationRequest) => Promise<void>;
 }
 
-export function ParticipationPanel({ race, onRegister }: ParticipationPanelProps): ReactNode {
+/** The registration form, or the reason why the user cannot register. */
+export function RegistrationPanel({ race, onRegister }: RegistrationPanelProps): ReactNode {
   const canRegister = useParticipation(race) === 'unregistered';
   return canRegister ? (
     <RegistrationForm onSubmit={onRegister} />
