@@ -9,7 +9,8 @@ import {
 } from './preparedReply';
 import type { AppContext } from '../context';
 
-const MAX_ENTRY_COUNT = 500;
+/** With its default `ttlResolution`, lru-cache starts a timer for nearly every poll. */
+const CACHE_OPTIONS = { max: 500, ttlResolution: 0 };
 
 /** A reply is keyed by its version, so only its `updatedAt` can be this old. */
 const REPLY_TTL_MS = 5000;
@@ -27,12 +28,12 @@ interface RankingCache {
 export function createRankingCache(context: AppContext, ttlMs: number): RankingCache {
   const forceRefresh = ttlMs === 0;
   const versions = new LRUCache<string, Promise<RankingVersion | null>>({
-    max: MAX_ENTRY_COUNT,
+    ...CACHE_OPTIONS,
     ttl: ttlMs,
     memoMethod: (slug) => loadRankingVersion(context, slug),
   });
   const repliesByEtag = new LRUCache<string, PreparedReplies, RankingVersion>({
-    max: MAX_ENTRY_COUNT,
+    ...CACHE_OPTIONS,
     ttl: REPLY_TTL_MS,
     ttlAutopurge: true,
     // Without this, evicting an entry that is still being prepared fails the waiting requests.
