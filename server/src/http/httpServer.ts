@@ -15,6 +15,9 @@ import type { Express } from 'express';
  */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
+/** The limit of the GPX upload. A stalled one would otherwise hold its queue slot for 5 minutes. */
+const REQUEST_TIMEOUT_MS = 60_000;
+
 /** Every spectator reconnects within one polling interval of a restart. */
 const CONNECTION_BACKLOG = 4096;
 
@@ -23,8 +26,8 @@ const IDLE_CHECK_INTERVAL_MS = 50;
 
 /**
  * Express sets the prototype of each request to `app.request`, and of each response to
- * `app.response`. V8 deoptimizes an object whose prototype changes, which costs about a third of the
- * server's CPU time under load. Instances of these classes have those prototypes from the start.
+ * `app.response`. V8 deoptimizes an object whose prototype changes, which doubles the CPU time
+ * of a ranking poll. Instances of these classes have those prototypes from the start.
  */
 function installMessageClasses(app: Express): ServerOptions {
   class AppRequest extends IncomingMessage {}
@@ -38,7 +41,11 @@ export async function startHttpServer(
   app: Express,
   address: { host: string | undefined; port: number },
 ): Promise<Server> {
-  const options = { ...installMessageClasses(app), keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS };
+  const options = {
+    ...installMessageClasses(app),
+    keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  };
   const server = createServer(options, app);
   server.listen({ ...address, backlog: CONNECTION_BACKLOG });
   await once(server, 'listening');
