@@ -17,9 +17,9 @@ import {
   selectOptionalChallenge,
   upsertChallenge,
 } from './queries';
-import { selectEndedRuns } from './selectEndedRuns';
 import type { Queryable } from '../db/pool';
 import { createNotFoundError, HttpError } from '../http/HttpError';
+import { selectEndedRuns } from '../runs/queries/endedRuns';
 
 /** A joined challenge stays in the list for this many days after its last day. */
 const ENDED_CHALLENGE_DAY_COUNT = 31;

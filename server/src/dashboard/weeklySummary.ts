@@ -8,8 +8,8 @@ import {
   type WeeklySummary,
 } from '@chipless/core';
 
-import { selectEndedRuns } from '../challenges/selectEndedRuns';
 import type { Queryable } from '../db/pool';
+import { selectEndedRuns } from '../runs/queries/endedRuns';
 
 const DAY_COUNT = 7;
 

@@ -19,7 +19,7 @@ const CHILD_PROCESS_ARGUMENTS = [
 const CHILD_PROCESS_TIMEOUT_MS = 30_000;
 
 /** One child process at a time bounds the memory and the CPU that imports take. */
-const runExclusively = pLimit(1);
+const limitConcurrency = pLimit(1);
 
 /** A process does not block the event loop, and returns all of its memory when it exits. */
 async function readInChildProcess(gpx: string): Promise<GpxResult> {
@@ -40,7 +40,7 @@ export async function importGpx(gpx: string): Promise<GpxTrack> {
   const result =
     gpx.length <= MAX_IN_PROCESS_LENGTH
       ? readGpxTrack(gpx)
-      : await runExclusively(() => readInChildProcess(gpx));
+      : await limitConcurrency(() => readInChildProcess(gpx));
   if ('error' in result) throw new CourseError(result.error.code, result.error.message);
   return result.track;
 }

@@ -1,6 +1,6 @@
 import type { EndedRun } from '@chipless/core';
 
-import type { Queryable } from '../db/pool';
+import type { Queryable } from '../../db/pool';
 
 interface EndedRunRow extends EndedRun {
   isFreeOrImported: boolean;
