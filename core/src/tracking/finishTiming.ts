@@ -10,6 +10,9 @@ import type { TimedPoint } from './types';
 /** Below this speed, movement towards the finish line may be position noise. */
 const MIN_APPROACH_SPEED_MPS = 1;
 
+/** Interpolation over a shorter step errs by less than the position noise. */
+const MIN_SIGNAL_GAP_MS = 3000;
+
 /** From further away, the speed before a signal gap does not predict the crossing. */
 const MAX_PREDICTION_M = 100;
 
@@ -66,9 +69,11 @@ function limitToApproachSpeed(
   finish: Checkpoint,
 ): PassageEstimate {
   const approachM = getDistanceM(step.from, finish);
-  if (!isAtLine(crossing, step) || approachM > MAX_PREDICTION_M) return crossing;
-  const predictedMs = predictElapsedMs(step.from, approachM, step.sustainedSpeedMps);
-  return { ...crossing, elapsedMs: Math.min(crossing.elapsedMs, predictedMs) };
+  const isSignalGap = step.to.t - step.from.t >= MIN_SIGNAL_GAP_MS;
+  if (!isSignalGap || !isAtLine(crossing, step) || approachM > MAX_PREDICTION_M) return crossing;
+  const predictedMs = predictElapsedMs(step.from, approachM, step.priorSpeedMps);
+  const elapsedMs = Math.min(crossing.elapsedMs, predictedMs);
+  return { ...crossing, elapsedMs, isFinal: crossing.isFinal || elapsedMs <= step.to.elapsedMs };
 }
 
 /**

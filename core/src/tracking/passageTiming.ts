@@ -14,8 +14,10 @@ export interface MeasuredStep extends Step {
   coveredM: number;
   /** The speed over the last few seconds. */
   recentSpeedMps: number;
-  /** The speed over the 20 s before the step. */
+  /** The speed over the last 20 s. */
   sustainedSpeedMps: number;
+  /** The speed over the 20 s before the step. */
+  priorSpeedMps: number;
 }
 
 /** The best estimate so far of one checkpoint's passage. */

@@ -77,10 +77,11 @@ function reduceStep(state: TrackingState, step: Step, plan: TimingPlan | null): 
 
   const previousPoint = state.odometer.recentPoints.at(-1) ?? null;
   const measuredStep = {
-    ...step,
     coveredM,
     recentSpeedMps: getRecentSpeedMps(odometer),
-    sustainedSpeedMps: getSampledSpeedMps(state.paceSamples),
+    sustainedSpeedMps: getSampledSpeedMps(paceSamples),
+    priorSpeedMps: getSampledSpeedMps(state.paceSamples),
+    ...step,
   };
   return {
     ...state,
@@ -108,7 +109,8 @@ function reducePoint(
 ): TrackingState {
   if (!isNewFix(point, state.lastPointT)) return state;
   const elapsedMs = getMovingMs(context.segments, point.t);
-  const filterResult = filterPoint(state.filter, { ...point, elapsedMs });
+  // V8 makes a new hidden class for each object that adds a key after a spread, so the spread is last.
+  const filterResult = filterPoint(state.filter, { elapsedMs, ...point });
   return applyFilterResult({ ...state, lastPointT: point.t }, filterResult, context.plan);
 }
 

@@ -11,7 +11,7 @@ export function createRoute(points: TrackPoint[]): LinePosition[][] {
   let filter: FilterState = { reference: null, candidates: [] };
   for (const point of points) {
     // The filter does not read `elapsedMs`.
-    const result = filterPoint(filter, { ...point, elapsedMs: 0 });
+    const result = filterPoint(filter, { elapsedMs: 0, ...point });
     filter = result.filter;
     for (const { to } of result.steps) {
       const line = linesBySegment.get(to.segment) ?? [];
