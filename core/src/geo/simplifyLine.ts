@@ -50,3 +50,11 @@ export function simplifyLine(line: LinePosition[], maxPointCount: number): LineP
   }
   return simplifiedLine;
 }
+
+/** The lines share `maxPointCount` in proportion to their own point counts. */
+export function simplifyLines(lines: LinePosition[][], maxPointCount: number): LinePosition[][] {
+  const pointCount = lines.reduce((count, line) => count + line.length, 0);
+  return lines.map((line) =>
+    simplifyLine(line, Math.floor((maxPointCount * line.length) / pointCount)),
+  );
+}

@@ -1,4 +1,4 @@
-import { type LinePosition, simplifyLine, toLinePosition } from '../geo';
+import { type LinePosition, simplifyLines, toLinePosition } from '../geo';
 import { filterPoint, type FilterState } from './filter';
 import type { TrackPoint } from './types';
 
@@ -19,7 +19,5 @@ export function createRoute(points: TrackPoint[]): LinePosition[][] {
       linesBySegment.set(to.segment, line);
     }
   }
-  return [...linesBySegment.values()].map((line) =>
-    simplifyLine(line, Math.floor((MAX_ROUTE_POINT_COUNT * line.length) / points.length)),
-  );
+  return simplifyLines([...linesBySegment.values()], MAX_ROUTE_POINT_COUNT);
 }

@@ -1,9 +1,9 @@
-import { type LinePosition, MAX_ROUTE_POINT_COUNT } from '@chipless/core';
+import { type LinePosition, MAX_ROUTE_POINT_COUNT, simplifyLines } from '@chipless/core';
 import { type ReactNode, useMemo } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import type { Camera } from '../../services/map/camera';
-import { createSvgPath, simplifyLines } from '../../services/map/lines';
+import { createSvgPath } from '../../services/map/lines';
 
 export const DEFAULT_LINE_WIDTH = 4;
 const OUTLINE_WIDTH_RATIO = 1.75;

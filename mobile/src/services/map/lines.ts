@@ -1,14 +1,6 @@
-import { type LinePosition, simplifyLine, toLatLng } from '@chipless/core';
+import { type LinePosition, toLatLng } from '@chipless/core';
 
 import { type Camera, projectPosition } from './camera';
-
-/** The lines share `maxPointCount` in proportion to their own point counts. */
-export function simplifyLines(lines: LinePosition[][], maxPointCount: number): LinePosition[][] {
-  const pointCount = lines.reduce((count, line) => count + line.length, 0);
-  return lines.map((line) =>
-    simplifyLine(line, Math.floor((maxPointCount * line.length) / pointCount)),
-  );
-}
 
 function formatPoint(position: LinePosition, camera: Camera): string {
   const { x, y } = projectPosition(camera, toLatLng(position));

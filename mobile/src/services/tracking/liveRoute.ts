@@ -1,6 +1,10 @@
-import { getDistanceM, type LinePosition, toLinePosition, type TrackPoint } from '@chipless/core';
-
-import { simplifyLines } from '../map/lines';
+import {
+  getDistanceM,
+  type LinePosition,
+  simplifyLines,
+  toLinePosition,
+  type TrackPoint,
+} from '@chipless/core';
 
 /** Further than a stationary receiver drifts, and about 4 s of running between redraws. */
 const MIN_SPACING_M = 15;
