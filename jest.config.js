@@ -26,6 +26,8 @@ function createProject({ watchPlugins, ...preset }, testMatch) {
     testEnvironment: '<rootDir>/mobile/test/jest/environment.js',
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/mobile/test/jest/setup.ts'],
+    // The renderer is plain JavaScript, and a fifth of all the code that Babel would compile.
+    transformIgnorePatterns: [...preset.transformIgnorePatterns, '/Renderer/implementations/'],
     transform: {
       ...preset.transform,
       [SOURCE_PATTERN]: [
