@@ -1,4 +1,4 @@
-import { type WeeklySummary } from '@chipless/core';
+import type { WeeklySummary } from '@chipless/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

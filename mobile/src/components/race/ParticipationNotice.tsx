@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useParticipation } from '../../hooks/useParticipation';
-import { type Participation } from '../../services/races/participation';
+import type { Participation } from '../../services/races/participation';
 import type { Tone } from '../../theme';
 import { Notice } from '../ui';
 

@@ -1,5 +1,5 @@
 import { getRaceCourse, type Race, type Run } from '@chipless/core';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RouteMap } from '../map/RouteMap';

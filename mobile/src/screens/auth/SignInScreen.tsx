@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { CredentialsForm } from '../../components/auth/CredentialsForm';
 import { SignInLayout } from '../../components/auth/SignInLayout';
