@@ -9,9 +9,9 @@ import pLimit from 'p-limit';
 /** A file of up to this many characters takes about 15 ms, far less than starting a process. */
 const MAX_IN_PROCESS_LENGTH = 100_000;
 
-/** The small young generation saves about 25 MB. */
+/** Half the default young generation saves about 15 MB. */
 const CHILD_PROCESS_ARGUMENTS = [
-  '--max-semi-space-size=2',
+  '--max-semi-space-size=8',
   '--require',
   'tsx/cjs',
   'gpxProcess.cjs',
