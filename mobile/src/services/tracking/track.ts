@@ -1,6 +1,7 @@
 import {
   createTrackingState,
   getLastAcceptedPoint,
+  getTrackedDistanceM,
   isCurrentTrackingState,
   reduceTrackPoints,
   type TrackingContext,
@@ -56,7 +57,7 @@ function deriveState(
   for (const point of points) {
     tracking = reduceTrackPoints(tracking, [point], context);
     const acceptedPoint = getLastAcceptedPoint(tracking);
-    if (acceptedPoint) route = extendLiveRoute(route, acceptedPoint);
+    if (acceptedPoint) route = extendLiveRoute(route, acceptedPoint, getTrackedDistanceM(tracking));
   }
   return { tracking, route };
 }
