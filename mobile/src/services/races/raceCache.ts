@@ -22,13 +22,16 @@ export function createRaceQuery(raceId: string): Query<Race> {
 }
 
 /** The course of a published race never changes, so only a race that is not cached is requested. */
-async function updateCachedRace(
-  { api, storage }: QueryContext,
-  summary: RaceSummary,
-): Promise<void> {
-  const key = RACE_KEY_PREFIX + summary.id;
-  const race = (await readCachedJson<Race>(storage, key)) ?? (await api.getRace(summary.id));
-  await writeCachedJson(storage, key, { ...race, ...summary });
+export async function loadPublishedRace(context: QueryContext, raceId: string): Promise<Race> {
+  const query = createRaceQuery(raceId);
+  return (await query.readCache?.(context)) ?? query.loadData(context);
+}
+
+async function updateCachedRace(context: QueryContext, summary: RaceSummary): Promise<void> {
+  const race = await loadPublishedRace(context, summary.id);
+  const updatedRace = { ...race, ...summary };
+  if (JSON.stringify(updatedRace) === JSON.stringify(race)) return;
+  await writeCachedJson(context.storage, RACE_KEY_PREFIX + summary.id, updatedRace);
 }
 
 /** Caches the first of `upcomingRaces`, which are in date order, and evicts every other race. */
