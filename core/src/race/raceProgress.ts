@@ -1,3 +1,4 @@
+import { getRaceDistanceM } from '../course';
 import type { TimingPlan, TrackingState } from '../tracking';
 import type { MatcherState } from '../tracking/matcher';
 import { getCoveredM } from '../tracking/odometer';
@@ -42,7 +43,7 @@ function selectBestMatcher({ strictMatcher, skippingMatcher }: TrackingState): M
 }
 
 export function getPausedMovementLimitM({ checkpoints }: TimingPlan): number {
-  const courseLengthM = checkpoints.at(-1)?.distanceFromStartM ?? 0;
+  const courseLengthM = getRaceDistanceM(checkpoints);
   return Math.max(MIN_PAUSED_MOVEMENT_LIMIT_M, PAUSED_MOVEMENT_LIMIT_FRACTION * courseLengthM);
 }
 

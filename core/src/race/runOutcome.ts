@@ -1,4 +1,5 @@
 import type { RaceResult, Run } from '../api';
+import { getRaceDistanceM } from '../course';
 import { MS_PER_SECOND } from '../time';
 import {
   getAveragePaceSecPerKm,
@@ -49,7 +50,7 @@ export function isAfterClosing(
 
 function getRaceResult(finishElapsedMs: number, segments: Segment[], plan: TimingPlan): RaceResult {
   const elapsedSeconds = toOfficialSeconds(finishElapsedMs);
-  const raceDistanceM = plan.checkpoints.at(-1)?.distanceFromStartM ?? 0;
+  const raceDistanceM = getRaceDistanceM(plan.checkpoints);
   return {
     elapsedSeconds,
     paceSecPerKm: getAveragePaceSecPerKm(elapsedSeconds * MS_PER_SECOND, raceDistanceM),
