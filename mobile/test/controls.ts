@@ -32,13 +32,13 @@ function getControl(label: Label, role?: string): Element {
   throw new Error(`Expected one control with the label ${label} among: ${labels.join(' | ')}`);
 }
 
-async function press(label: Label, role?: string): Promise<void> {
+async function pressControl(label: Label, role?: string): Promise<void> {
   fireEvent.press(getControl(label, role));
   await waitUntilIdle();
 }
 
 /** Both taps arrive before the app renders again. */
-async function doublePress(label: Label): Promise<void> {
+async function doublePressControl(label: Label): Promise<void> {
   const control = getControl(label);
   act(() => {
     fireEvent.press(control);
@@ -47,7 +47,7 @@ async function doublePress(label: Label): Promise<void> {
   await waitUntilIdle();
 }
 
-async function hold(label: Label, seconds: number): Promise<void> {
+async function holdControl(label: Label, seconds: number): Promise<void> {
   const user = userEvent.setup({
     advanceTimers: (delayMs) => advanceSeconds(delayMs / MS_PER_SECOND),
   });
@@ -97,9 +97,9 @@ function getScreenName(): string {
 
 export const controls = {
   getControl,
-  press,
-  doublePress,
-  hold,
+  pressControl,
+  doublePressControl,
+  holdControl,
   typeText,
   openScreen,
   goBack,

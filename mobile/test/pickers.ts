@@ -4,7 +4,7 @@ import type { Phone } from './phone';
 
 /** Presses the control `label` and picks YYYY-MM-DD or HH:mm in Android's dialog. */
 export async function pickDateOrTime(phone: Phone, label: string, text: string): Promise<void> {
-  await phone.press(label);
+  await phone.pressControl(label);
   confirmAndroidDialog(text);
   await phone.waitUntilIdle();
 }
@@ -17,5 +17,5 @@ export async function pickFile(
   content: string | Uint8Array,
 ): Promise<void> {
   setNextDocument(name, Buffer.from(content));
-  await phone.press(label);
+  await phone.pressControl(label);
 }

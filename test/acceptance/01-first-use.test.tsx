@@ -7,8 +7,8 @@ test('1. First use: Home shows its empty states, and no location permission has 
 
   await signInByCode(phone, 'ada@example.test');
   await phone.typeText('Name', 'Ada Runner');
-  await phone.press('Continue');
-  await phone.press('Agree and continue');
+  await phone.pressControl('Continue');
+  await phone.pressControl('Agree and continue');
 
   expect(screen.getByText('Find a race')).toBeOnTheScreen();
   expect(screen.getByText('Start a free run')).toBeOnTheScreen();

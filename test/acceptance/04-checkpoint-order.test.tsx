@@ -14,8 +14,8 @@ test('4. Checkpoint order: a run that skips the second of 3 is rejected with "Ch
   const phone = await launchSignedInPhone({ user });
   await phone.openScreen('RunSummary', { runId: run.id });
 
-  await phone.press('Submit to race');
-  await phone.press('Submit');
+  await phone.pressControl('Submit to race');
+  await phone.pressControl('Submit');
 
   expect(screen.getByText(/Checkpoint 2 missing/)).toBeOnTheScreen();
   expect((await user.get(`/runs/${run.id}`)).body).toMatchObject({

@@ -8,7 +8,7 @@ test('5. Auto-checkpoints: a 5 km GPX file with 1 km spacing previews 5 checkpoi
   await fillRaceForm(phone, createGpx(createStraightLine(5000)));
   await phone.typeText('Checkpoint spacing (km)', '1');
 
-  await phone.press('Preview course');
+  await phone.pressControl('Preview course');
 
   expect(screen.getByText('5 checkpoints + finish')).toBeOnTheScreen();
   expect(screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel)).toEqual([

@@ -12,7 +12,7 @@ test('6. Bad GPX: a file with only waypoints shows "No track found" and creates 
   const phone = await launchOrganizerPhone();
   await fillRaceForm(phone, WAYPOINTS_ONLY_GPX);
 
-  await phone.press('Preview course');
+  await phone.pressControl('Preview course');
 
   expect(screen.getByText(/^No track found.*waypoints/)).toBeOnTheScreen();
   expect(await getOrganizedRace(phone)).toBeUndefined();

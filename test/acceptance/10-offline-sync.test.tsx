@@ -17,7 +17,7 @@ test('10. Offline sync: a race run in airplane mode uploads on reconnection, and
   await phone.lockScreen();
   await phone.moveAlongLine(createStraightLine(3020), { speedMps: 4.5, intervalMs: 5000 });
   await phone.unlockScreen();
-  await phone.hold('Finish', 1.2);
+  await phone.holdControl('Finish', 1.2);
   await phone.advanceSeconds(3);
 
   expect(screen.getByText('Waiting to upload')).toBeOnTheScreen();

@@ -14,7 +14,7 @@ async function createUserWithPassword() {
 async function launchAndRequestCode(typedEmail = EMAIL) {
   const phone = await launchPhone();
   await phone.typeText('E-mail', typedEmail);
-  await phone.press('E-mail me a code');
+  await phone.pressControl('E-mail me a code');
   return phone;
 }
 
@@ -31,7 +31,7 @@ describe('password', () => {
 
     await phone.typeText('E-mail', `  ${user.email.toUpperCase()} `);
     await phone.typeText('Password', PASSWORD);
-    await phone.press('Sign in');
+    await phone.pressControl('Sign in');
 
     expect(phone.getScreenName()).toBe('Home');
   });
@@ -42,7 +42,7 @@ describe('password', () => {
 
     await phone.typeText('E-mail', user.email);
     await phone.typeText('Password', 'wrong horse');
-    await phone.press('Sign in');
+    await phone.pressControl('Sign in');
 
     expect(screen.getByText(/e-mail address or password is wrong/)).toBeOnTheScreen();
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(user.email);
@@ -52,7 +52,7 @@ describe('password', () => {
     const phone = await launchPhone();
 
     await phone.typeText('E-mail', 'ada@');
-    await phone.press('Sign in');
+    await phone.pressControl('Sign in');
 
     expect(screen.getByText('Enter a valid e-mail address')).toBeOnTheScreen();
     expect(screen.getByText('Enter your password')).toBeOnTheScreen();
@@ -61,7 +61,7 @@ describe('password', () => {
 
   test('removes an error as soon as its field is corrected', async () => {
     const phone = await launchPhone();
-    await phone.press('Sign in');
+    await phone.pressControl('Sign in');
 
     await phone.typeText('E-mail', EMAIL);
 
@@ -85,7 +85,7 @@ describe('e-mail code', () => {
     const code = await server.readSignInCode(EMAIL);
 
     await phone.typeText('Code', ` ${code.slice(0, 3)} ${code.slice(3)} `);
-    await phone.press('Verify code');
+    await phone.pressControl('Verify code');
 
     expect(phone.getScreenName()).toBe('Onboarding');
   });
@@ -103,7 +103,7 @@ describe('e-mail code', () => {
     const phone = await launchAndRequestCode();
     await phone.advanceSeconds(601);
 
-    await phone.press('Send a new code');
+    await phone.pressControl('Send a new code');
     await submitSignInCode(phone, EMAIL);
 
     expect(phone.getScreenName()).toBe('Onboarding');
@@ -113,7 +113,7 @@ describe('e-mail code', () => {
     const phone = await launchPhone();
     await phone.typeText('E-mail', EMAIL);
 
-    await phone.doublePress('E-mail me a code');
+    await phone.doublePressControl('E-mail me a code');
 
     expect(phone.network.requests).toHaveLength(1);
   });
@@ -121,7 +121,7 @@ describe('e-mail code', () => {
   test('keeps the typed address on the way back', async () => {
     const phone = await launchAndRequestCode();
 
-    await phone.doublePress('Back to sign-in');
+    await phone.doublePressControl('Back to sign-in');
 
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(EMAIL);
   });
@@ -139,7 +139,7 @@ describe('e-mail code', () => {
     await phone.setAirplaneMode(true);
 
     await phone.typeText('E-mail', EMAIL);
-    await phone.press('E-mail me a code');
+    await phone.pressControl('E-mail me a code');
 
     expect(screen.getByText(/can't reach the server/)).toBeOnTheScreen();
   });
@@ -153,9 +153,9 @@ describe('first use', () => {
     const phone = await launchFirstUse();
 
     await phone.typeText('Name', ' Zoë  Müller ');
-    await phone.press('Both');
-    await phone.press('Continue');
-    await phone.press(label);
+    await phone.pressControl('Both');
+    await phone.pressControl('Continue');
+    await phone.pressControl(label);
 
     expect(await server.runSql('SELECT display_name, roles, location_consent FROM users')).toEqual([
       {
@@ -170,7 +170,7 @@ describe('first use', () => {
     const phone = await launchFirstUse();
 
     await phone.typeText('Name', '  ');
-    await phone.press('Continue');
+    await phone.pressControl('Continue');
 
     expect(screen.getByText('Enter your name')).toBeOnTheScreen();
   });
@@ -178,11 +178,11 @@ describe('first use', () => {
   test('keeps the name when saving fails', async () => {
     const phone = await launchFirstUse();
     await phone.typeText('Name', 'Ada Runner');
-    await phone.press('Continue');
+    await phone.pressControl('Continue');
     await phone.setAirplaneMode(true);
 
-    await phone.press('Agree and continue');
-    await phone.press('Back');
+    await phone.pressControl('Agree and continue');
+    await phone.pressControl('Back');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ada Runner');
   });
@@ -190,7 +190,7 @@ describe('first use', () => {
   test("returns from the consent step to the name on the system's Back", async () => {
     const phone = await launchFirstUse();
     await phone.typeText('Name', 'Ada Runner');
-    await phone.press('Continue');
+    await phone.pressControl('Continue');
 
     await phone.goBack();
 
@@ -200,7 +200,7 @@ describe('first use', () => {
   test('returns to Sign-in for another account', async () => {
     const phone = await launchFirstUse();
 
-    await phone.press('Use another account');
+    await phone.pressControl('Use another account');
 
     expect(phone.getScreenName()).toBe('SignIn');
   });

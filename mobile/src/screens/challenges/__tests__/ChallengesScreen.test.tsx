@@ -19,7 +19,7 @@ async function createUserWithRun(distanceM: number) {
 
 async function openChallenges(options?: Parameters<typeof launchSignedInPhone>[0]) {
   const phone = await launchSignedInPhone(options);
-  await phone.press('Challenges', 'tab');
+  await phone.pressControl('Challenges', 'tab');
   return phone;
 }
 
@@ -33,7 +33,7 @@ test('shows a runner the empty state with no way to create a challenge', async (
 test('leads an organizer to Create challenge', async () => {
   const phone = await openChallenges({ user: await server.createOrganizer() });
 
-  await phone.press('Create challenge');
+  await phone.pressControl('Create challenge');
 
   expect(phone.getScreenName()).toBe('CreateChallenge');
 });
@@ -42,7 +42,7 @@ test('shows the progress after Join', async () => {
   await createChallenge();
   const phone = await openChallenges({ user: await createUserWithRun(1205) });
 
-  await phone.press('Join');
+  await phone.pressControl('Join');
 
   expect(screen.getByText('1.20 / 10 km')).toBeOnTheScreen();
   expect(screen.getByLabelText('Progress of March 10')).toHaveAccessibilityValue({ now: 12 });
@@ -52,7 +52,7 @@ test('marks a challenge whose target is reached as completed', async () => {
   await createChallenge({ targetKm: 1 });
   const phone = await openChallenges({ user: await createUserWithRun(1205) });
 
-  await phone.press('Join');
+  await phone.pressControl('Join');
 
   expect(screen.getByText('Completed')).toBeOnTheScreen();
 });
@@ -62,7 +62,7 @@ test('reports a failed Join', async () => {
   const phone = await openChallenges();
   await phone.setAirplaneMode(true);
 
-  await phone.press('Join');
+  await phone.pressControl('Join');
 
   expect(screen.getByText(/can't reach the server/)).toBeOnTheScreen();
 });

@@ -18,7 +18,7 @@ test.each(['Pacific/Auckland', 'America/Los_Angeles'])(
   async (timeZone) => {
     const phone = await openFilledForm(timeZone);
 
-    await phone.press('Publish challenge');
+    await phone.pressControl('Publish challenge');
 
     expect((await phone.user.get('/challenges')).body).toMatchObject([
       { name: 'April Marathon', targetKm: 42.2, from: '2027-04-04', to: '2027-04-30' },
@@ -30,16 +30,16 @@ test('refuses a last day before the first', async () => {
   const phone = await openFilledForm();
   await pickDateOrTime(phone, 'Last day', '2027-04-03');
 
-  await phone.press('Publish challenge');
+  await phone.pressControl('Publish challenge');
 
   expect(screen.getByText('The last day is before the first day')).toBeOnTheScreen();
 });
 
 test('leads to the new challenge in the list', async () => {
   const phone = await openFilledForm();
-  await phone.press('Publish challenge');
+  await phone.pressControl('Publish challenge');
 
-  await phone.press('See challenges');
+  await phone.pressControl('See challenges');
 
   expect(screen.getByText('April Marathon')).toBeOnTheScreen();
 });

@@ -18,7 +18,7 @@ const GENERATED_DISTANCES_M = [0, 1000, 2000, 3000, 4000, 5000];
 async function openPreview(line: LinePosition[] = createStraightLine(5000), mapboxToken?: string) {
   const phone = await launchOrganizerPhone({ device: { TileMap: createTileMap(mapboxToken) } });
   await fillRaceForm(phone, createGpx(line));
-  await phone.press('Preview course');
+  await phone.pressControl('Preview course');
   return phone;
 }
 
@@ -46,7 +46,7 @@ test('says that only the first of several tracks is used', async () => {
   const phone = await launchOrganizerPhone();
   await fillRaceForm(phone, createGpx(createStraightLine(5000)).replace(/<trk>.*<\/trk>/s, '$&$&'));
 
-  await phone.press('Preview course');
+  await phone.pressControl('Preview course');
 
   expect(screen.getByText('The file has 2 tracks. Only the first is used.')).toBeOnTheScreen();
 });
@@ -89,9 +89,9 @@ describe('dragging', () => {
 
   test('moves the Start of a marathon by 80 m after zooming in', async () => {
     const phone = await openPreview(createStraightLine(42_195));
-    await phone.press('Zoom in');
-    await phone.press('Zoom in');
-    await phone.press('Zoom in');
+    await phone.pressControl('Zoom in');
+    await phone.pressControl('Zoom in');
+    await phone.pressControl('Zoom in');
 
     await dragCheckpoint(phone, 0, { translationY: -28 });
 
@@ -102,9 +102,9 @@ describe('dragging', () => {
 describe('the checkpoint list', () => {
   test('brings a distant checkpoint onto the zoomed map, where it can be dragged', async () => {
     const phone = await openPreview();
-    await phone.press('Zoom in');
+    await phone.pressControl('Zoom in');
 
-    await phone.press('Finish');
+    await phone.pressControl('Finish');
     await dragCheckpoint(phone, 5, { translationY: 0.095 * 4 * POINTS_PER_KM });
 
     expect(screen.getByText('Finish at 4.90 km')).toBeOnTheScreen();
@@ -113,10 +113,10 @@ describe('the checkpoint list', () => {
   test('moves one of the checkpoints that laps put on one spot', async () => {
     const phone = await openPreview(createLapLine(1000, 5));
 
-    await phone.press('Checkpoint 3');
-    await phone.press('Move forward 100 m');
-    await phone.press('Move back 10 m');
-    await phone.press('Save draft');
+    await phone.pressControl('Checkpoint 3');
+    await phone.pressControl('Move forward 100 m');
+    await phone.pressControl('Move back 10 m');
+    await phone.pressControl('Save draft');
 
     expect(await getSavedDistancesM(phone)).toEqual([0, 1000, 2000, 3090, 4000, 5000]);
   });
@@ -124,8 +124,8 @@ describe('the checkpoint list', () => {
   test('renumbers the later checkpoints after a deletion', async () => {
     const phone = await openPreview();
 
-    await phone.press('Checkpoint 2');
-    await phone.press('Delete checkpoint');
+    await phone.pressControl('Checkpoint 2');
+    await phone.pressControl('Delete checkpoint');
 
     expect(screen.getByText('4 checkpoints + finish')).toBeOnTheScreen();
     expect(screen.getByText('Checkpoint 2 at 3.00 km')).toBeOnTheScreen();
@@ -134,7 +134,7 @@ describe('the checkpoint list', () => {
   test.each(['Start', 'Finish'])('does not offer to delete %s', async (label) => {
     const phone = await openPreview();
 
-    await phone.press(label);
+    await phone.pressControl(label);
 
     expect(screen.queryByLabelText('Delete checkpoint')).toBeNull();
   });
@@ -143,16 +143,16 @@ describe('the checkpoint list', () => {
 describe('a draft with a deleted checkpoint', () => {
   async function openEditedPreview() {
     const phone = await openPreview();
-    await phone.press('Checkpoint 2');
-    await phone.press('Delete checkpoint');
+    await phone.pressControl('Checkpoint 2');
+    await phone.pressControl('Delete checkpoint');
     return phone;
   }
 
   test('is published without it', async () => {
     const phone = await openEditedPreview();
 
-    await phone.press('Publish');
-    await phone.press('Publish race');
+    await phone.pressControl('Publish');
+    await phone.pressControl('Publish race');
 
     expect(phone.getScreenName()).toBe('ManageRace');
     expect(await getSavedDistancesM(phone)).toEqual([0, 1000, 3000, 4000, 5000]);
@@ -162,8 +162,8 @@ describe('a draft with a deleted checkpoint', () => {
     const phone = await openEditedPreview();
     phone.network.addFault({ type: 'htmlPage', method: 'PUT' });
 
-    await phone.press('Publish');
-    await phone.press('Publish race');
+    await phone.pressControl('Publish');
+    await phone.pressControl('Publish race');
 
     expect(screen.getByText(/can't reach the server/)).toBeOnTheScreen();
     expect(await getOrganizedRace(phone)).toMatchObject({ status: 'draft' });
@@ -172,9 +172,9 @@ describe('a draft with a deleted checkpoint', () => {
   test('keeps the deletion when its name changes', async () => {
     const phone = await openEditedPreview();
 
-    await phone.press('Edit details');
+    await phone.pressControl('Edit details');
     await phone.typeText('Race name', 'Harbour Run');
-    await phone.press('Save details');
+    await phone.pressControl('Save details');
 
     expect(screen.getByText('Harbour Run')).toBeOnTheScreen();
     expect(screen.getByText('4 checkpoints + finish')).toBeOnTheScreen();
@@ -183,9 +183,9 @@ describe('a draft with a deleted checkpoint', () => {
   test('gets new checkpoints when its spacing changes', async () => {
     const phone = await openEditedPreview();
 
-    await phone.press('Edit details');
+    await phone.pressControl('Edit details');
     await phone.typeText('Checkpoint spacing (km)', '2.5');
-    await phone.press('Save details');
+    await phone.pressControl('Save details');
 
     expect(screen.getByText('2 checkpoints + finish')).toBeOnTheScreen();
   });
@@ -194,7 +194,7 @@ describe('a draft with a deleted checkpoint', () => {
     const phone = await openEditedPreview();
 
     await phone.goBack();
-    await phone.press('Discard changes');
+    await phone.pressControl('Discard changes');
 
     expect(await getSavedDistancesM(phone)).toEqual(GENERATED_DISTANCES_M);
   });
@@ -202,8 +202,8 @@ describe('a draft with a deleted checkpoint', () => {
   test('is deleted after one question', async () => {
     const phone = await openEditedPreview();
 
-    await phone.press('Delete draft');
-    await phone.press('Delete');
+    await phone.pressControl('Delete draft');
+    await phone.pressControl('Delete');
 
     expect(phone.getScreenName()).toBe('Home');
     expect(await getOrganizedRace(phone)).toBeUndefined();
@@ -213,10 +213,10 @@ describe('a draft with a deleted checkpoint', () => {
 test('offers the public link after Publish', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   const phone = await openPreview();
-  await phone.press('Publish');
-  await phone.press('Publish race');
+  await phone.pressControl('Publish');
+  await phone.pressControl('Publish race');
 
-  await phone.press(/^Share/);
+  await phone.pressControl(/^Share/);
 
   const race = await getOrganizedRace(phone);
   expect(share).toHaveBeenCalledWith({ message: `${API_URL}/live/${race?.publicSlug}` });

@@ -18,7 +18,7 @@ describe('fields', () => {
     await phone.typeText('Checkpoint spacing (km)', '0.1');
     await phone.typeText('Capacity', '51');
 
-    await phone.press('Preview course');
+    await phone.pressControl('Preview course');
 
     expect(screen.getByText('Enter a race name')).toBeOnTheScreen();
     expect(screen.getByText('Choose a GPX file')).toBeOnTheScreen();
@@ -29,7 +29,7 @@ describe('fields', () => {
   test('removes an error as soon as its field is corrected', async () => {
     const phone = await launchOrganizerPhone();
     await phone.openScreen('CreateRace');
-    await phone.press('Preview course');
+    await phone.pressControl('Preview course');
 
     await phone.typeText('Race name', 'Riverside Run');
 
@@ -42,7 +42,7 @@ describe('fields', () => {
     await phone.typeText('Checkpoint spacing (km)', ' 2,5 ');
     await phone.typeText('Capacity', '30 ');
 
-    await phone.press('Preview course');
+    await phone.pressControl('Preview course');
 
     expect(await getOrganizedRace(phone)).toMatchObject({ checkpointSpacingM: 2500, capacity: 30 });
   });
@@ -51,7 +51,7 @@ describe('fields', () => {
     const phone = await openFilledForm();
     await phone.typeText('Checkpoint spacing (km)', '1.609');
 
-    await phone.press('Preview course');
+    await phone.pressControl('Preview course');
 
     expect(await getOrganizedRace(phone)).toMatchObject({ checkpointSpacingM: 1609 });
   });
@@ -60,7 +60,7 @@ describe('fields', () => {
     const phone = await openFilledForm();
     await phone.typeText('Capacity', '1,000');
 
-    await phone.press('Preview course');
+    await phone.pressControl('Preview course');
 
     expect(screen.getByText('1,000 can be read in two ways. Enter 1000 or 1')).toBeOnTheScreen();
   });
@@ -75,7 +75,7 @@ describe('start window', () => {
     await pickDateOrTime(phone, 'Start window opens: date', '2027-03-20');
     await pickDateOrTime(phone, 'Start window opens: time', '08:30');
 
-    await phone.press('Preview course');
+    await phone.pressControl('Preview course');
 
     expect(screen.getByText('Sat 20 Mar 2027, 08:30–09:30')).toBeOnTheScreen();
     expect(await getOrganizedRace(phone)).toMatchObject({
@@ -91,7 +91,7 @@ describe('start window', () => {
     await pickDateOrTime(phone, 'Start window opens: time', '01:00');
     await pickDateOrTime(phone, 'Start window closes: time', '04:00');
 
-    await phone.press('Preview course');
+    await phone.pressControl('Preview course');
 
     expect(await getOrganizedRace(phone)).toMatchObject({
       startWindowFrom: '2027-03-14T09:00:00.000Z',
@@ -103,7 +103,7 @@ describe('start window', () => {
     const phone = await openFilledForm();
     await pickDateOrTime(phone, 'Start window closes: time', '08:00');
 
-    await phone.press('Preview course');
+    await phone.pressControl('Preview course');
 
     expect(screen.getByText('The start window must close after it opens')).toBeOnTheScreen();
   });
@@ -119,7 +119,7 @@ describe('GPX file', () => {
     const phone = await launchOrganizerPhone();
     await fillRaceForm(phone, bytes, fileName);
 
-    await phone.press('Preview course');
+    await phone.pressControl('Preview course');
 
     expect(screen.getByText('5.00 km')).toBeOnTheScreen();
   });
@@ -131,7 +131,7 @@ describe('GPX file', () => {
     });
     await phone.openScreen('CreateRace');
 
-    await phone.press('GPX file');
+    await phone.pressControl('GPX file');
 
     expect(screen.getByText(/^video.mp4 is larger than 10 MB/)).toBeOnTheScreen();
     expect(file.readBytes).not.toHaveBeenCalled();
@@ -140,7 +140,7 @@ describe('GPX file', () => {
   test('clears the refusal of the file that it replaces', async () => {
     const phone = await launchOrganizerPhone();
     await fillRaceForm(phone, '<kml></kml>', 'course.kml');
-    await phone.press('Preview course');
+    await phone.pressControl('Preview course');
     expect(screen.getByText(/^No track found/)).toBeOnTheScreen();
 
     await pickFile(phone, 'GPX file', 'course.gpx', accentedGpx);
@@ -151,7 +151,7 @@ describe('GPX file', () => {
   test('stays chosen when the picker is cancelled', async () => {
     const phone = await openFilledForm();
 
-    await phone.press('GPX file');
+    await phone.pressControl('GPX file');
 
     expect(screen.getByText('course.gpx')).toBeOnTheScreen();
   });
@@ -160,14 +160,14 @@ describe('GPX file', () => {
 describe('age brackets', () => {
   test('are saved as the organizer edited the usual set', async () => {
     const phone = await openFilledForm();
-    await phone.press('Remove Under 20');
-    await phone.press('Edit 20–29');
+    await phone.pressControl('Remove Under 20');
+    await phone.pressControl('Edit 20–29');
     await phone.typeText('Label', 'Women U30');
-    await phone.press('Female');
+    await phone.pressControl('Female');
     await phone.typeText('From age', '16');
-    await phone.press('Save');
+    await phone.pressControl('Save');
 
-    await phone.press('Preview course');
+    await phone.pressControl('Preview course');
 
     expect((await getOrganizedRace(phone))?.categories).toMatchObject([
       { label: 'Women U30', sex: 'F', minAge: 16, maxAge: 29 },
@@ -180,12 +180,12 @@ describe('age brackets', () => {
 
   test('must not overlap', async () => {
     const phone = await openFilledForm();
-    await phone.press('Add bracket');
+    await phone.pressControl('Add bracket');
     await phone.typeText('Label', 'Juniors');
     await phone.typeText('From age', '12');
     await phone.typeText('To age', '17');
 
-    await phone.press('Save');
+    await phone.pressControl('Save');
 
     expect(screen.getByText('The age brackets Under 20 and Juniors overlap')).toBeOnTheScreen();
   });
@@ -195,11 +195,11 @@ describe('typed input', () => {
   test('survives a failed request', async () => {
     const phone = await openFilledForm();
     await phone.setAirplaneMode(true);
-    await phone.press('Preview course');
+    await phone.pressControl('Preview course');
     expect(screen.getByText(/can't reach the server/)).toBeOnTheScreen();
     await phone.setAirplaneMode(false);
 
-    await phone.press('Preview course');
+    await phone.pressControl('Preview course');
 
     expect(await getOrganizedRace(phone)).toMatchObject({ name: 'Riverside Run', distanceM: 5000 });
   });
@@ -207,7 +207,7 @@ describe('typed input', () => {
   test('creates one race on a double tap', async () => {
     const phone = await openFilledForm();
 
-    await phone.doublePress('Preview course');
+    await phone.doublePressControl('Preview course');
 
     expect((await phone.user.get('/me/organized-races')).body.items).toHaveLength(1);
   });
@@ -216,7 +216,7 @@ describe('typed input', () => {
     const phone = await openFilledForm();
 
     await phone.goBack();
-    await phone.press('Cancel');
+    await phone.pressControl('Cancel');
 
     expect(screen.getByDisplayValue('Riverside Run')).toBeOnTheScreen();
   });
@@ -225,7 +225,7 @@ describe('typed input', () => {
     const phone = await openFilledForm();
 
     await phone.goBack();
-    await phone.press('Discard changes');
+    await phone.pressControl('Discard changes');
 
     expect(phone.getScreenName()).toBe('Home');
   });

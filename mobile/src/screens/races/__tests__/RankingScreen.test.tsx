@@ -29,7 +29,7 @@ async function openRanking() {
   await uploadProgress(ada, race, 1100);
   const phone = await launchSignedInPhone({ user: ada, timeZone: 'UTC' });
   await phone.openScreen('RaceDetail', { raceId: race.id });
-  await phone.press('Live ranking');
+  await phone.pressControl('Live ranking');
   return { phone, race, ben };
 }
 
@@ -71,7 +71,7 @@ test('lists a DNF last, with no position', async () => {
 test('expands a row to its pace, paused time and splits', async () => {
   const { phone } = await openRanking();
 
-  await phone.press(/Ada/);
+  await phone.pressControl(/Ada/);
 
   expect(screen.getByLabelText('Pace: 4:11 /km')).toBeOnTheScreen();
   expect(screen.getByLabelText('Paused: 0:00')).toBeOnTheScreen();
@@ -94,7 +94,7 @@ test('shows that a Retry is in progress', async () => {
   phone.network.addFault({ type: 'hang' });
   await phone.advanceSeconds(20);
 
-  await phone.press('Retry');
+  await phone.pressControl('Retry');
 
   expect(screen.getByText('Loading')).toBeOnTheScreen();
 });

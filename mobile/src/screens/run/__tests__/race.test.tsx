@@ -58,7 +58,7 @@ describe('a free run while a registered race is open', () => {
     const race = await server.createRegisteredRace(user);
     const phone = await launchSignedInPhone({ user });
     await phone.setAirplaneMode(true);
-    await phone.press('Start a run');
+    await phone.pressControl('Start a run');
     return { phone, race };
   }
 
@@ -71,7 +71,7 @@ describe('a free run while a registered race is open', () => {
   test('can be exchanged for the race before Start', async () => {
     const { phone, race } = await openFreeRun();
 
-    await phone.press('Go to race');
+    await phone.pressControl('Go to race');
     await pressFirstStart(phone);
 
     expect(phone.getOpenRun().race.id).toBe(race.id);
@@ -113,7 +113,7 @@ describe('progress', () => {
     await phone.killProcess();
     await phone.advanceSeconds(900);
     await phone.relaunchApp();
-    await phone.press('Continue');
+    await phone.pressControl('Continue');
 
     await phone.killProcess();
     await phone.advanceSeconds(900);
@@ -190,9 +190,9 @@ describe('alerts', () => {
   test('reports movement during a pause on the first fix after Resume', async () => {
     const { phone } = await launchWithOpenRaceRun();
     await moveWhileLocked(phone, createStraightLine(40));
-    await phone.press('Pause');
+    await phone.pressControl('Pause');
     await moveWhileLocked(phone, createLine([0, 40], [0, 200]));
-    await phone.press('Resume');
+    await phone.pressControl('Resume');
     await phone.advanceSeconds(1);
 
     await phone.moveAlongLine(createLine([0, 200]));

@@ -106,21 +106,21 @@ describe('Pause and Resume', () => {
   test('a double tap on Pause does not resume', async () => {
     const phone = await launchWithShortRun();
 
-    await phone.doublePress('Pause');
+    await phone.doublePressControl('Pause');
     await phone.advanceSeconds(0.2);
-    await phone.press('Resume');
+    await phone.pressControl('Resume');
 
     expect(screen.getByText('Paused')).toBeOnTheScreen();
   });
 
   test('a double tap on Resume does not pause', async () => {
     const phone = await launchWithShortRun();
-    await phone.press('Pause');
+    await phone.pressControl('Pause');
     await phone.advanceSeconds(1);
 
-    await phone.doublePress('Resume');
+    await phone.doublePressControl('Resume');
     await phone.advanceSeconds(0.2);
-    await phone.press('Pause');
+    await phone.pressControl('Pause');
 
     expect(screen.getByText('Recording')).toBeOnTheScreen();
     expect(phone.getOpenRun().segments).toHaveLength(2);
@@ -131,7 +131,7 @@ describe('Finish', () => {
   test('a hold under 1.2 s does not finish', async () => {
     const phone = await launchWithShortRun();
 
-    await phone.hold('Finish', 1.1);
+    await phone.holdControl('Finish', 1.1);
     await phone.advanceSeconds(4);
 
     expect(screen.getByText('Recording')).toBeOnTheScreen();
@@ -140,7 +140,7 @@ describe('Finish', () => {
   test('a hold of 1.2 s opens the summary after the wait for the last fixes', async () => {
     const phone = await launchWithShortRun();
 
-    await phone.hold('Finish', 1.2);
+    await phone.holdControl('Finish', 1.2);
     expect(screen.getByText('Finishing')).toBeOnTheScreen();
     await phone.advanceSeconds(3);
 
@@ -160,9 +160,9 @@ describe('Finish', () => {
 
   test('a double tap while paused finishes one run and opens one summary', async () => {
     const phone = await launchWithShortRun();
-    await phone.press('Pause');
+    await phone.pressControl('Pause');
 
-    await phone.doublePress('Finish');
+    await phone.doublePressControl('Finish');
     await phone.advanceSeconds(3);
     await phone.goBack();
 
@@ -175,9 +175,9 @@ describe('Finish', () => {
     await server.runSql('DELETE FROM auth_tokens');
     await phone.moveAlongLine(createLine([0, 40], [0, 120]), { intervalMs: 5000 });
 
-    await phone.press('Open run');
-    await phone.press('Pause');
-    await phone.press('Finish');
+    await phone.pressControl('Open run');
+    await phone.pressControl('Pause');
+    await phone.pressControl('Finish');
     await phone.advanceSeconds(3);
     expect(phone.getScreenName()).toBe('RunSummary');
     expect(getMetric('Time')).toBe('0:30');
@@ -192,8 +192,8 @@ describe('Discard', () => {
   test('keeps the run when the confirmation is cancelled', async () => {
     const phone = await launchWithOpenRun();
 
-    await phone.doublePress('Discard');
-    await phone.press('Cancel');
+    await phone.doublePressControl('Discard');
+    await phone.pressControl('Cancel');
 
     expect(phone.getControl('Pause')).toBeEnabled();
   });
@@ -201,8 +201,8 @@ describe('Discard', () => {
   test('a double tap on the confirmation removes the run and goes back once', async () => {
     const phone = await launchWithOpenRun();
 
-    await phone.press('Discard');
-    await phone.doublePress('Discard run');
+    await phone.pressControl('Discard');
+    await phone.doublePressControl('Discard run');
 
     expect(phone.getOpenRun()).toBeNull();
     expect(phone.getScreenName()).toBe('Home');
@@ -222,9 +222,9 @@ describe('returning to a run', () => {
     const phone = await launchWithOpenRun();
 
     for (const tabLabel of ['Races', 'Challenges', 'Profile', 'Home']) {
-      await phone.doublePress('Hide the run');
-      await phone.press(tabLabel, 'tab');
-      await phone.press('Return to your run');
+      await phone.doublePressControl('Hide the run');
+      await phone.pressControl(tabLabel, 'tab');
+      await phone.pressControl('Return to your run');
 
       expect(screen.getByText('Recording')).toBeOnTheScreen();
     }
@@ -251,7 +251,7 @@ describe('returning to a run', () => {
     expect(screen.queryByLabelText('Start')).toBeNull();
 
     readKeys.mockRestore();
-    await phone.press('Retry');
+    await phone.pressControl('Retry');
 
     expect(screen.getByText('Recording')).toBeOnTheScreen();
   });
@@ -266,7 +266,7 @@ describe('returning to a run', () => {
   test('a double tap on Continue records the gap as one pause', async () => {
     const phone = await launchWithInterruptedRun();
 
-    await phone.doublePress('Continue');
+    await phone.doublePressControl('Continue');
     await phone.advanceSeconds(2);
 
     expect(getMetric('Time')).toBe('0:12');
@@ -276,7 +276,7 @@ describe('returning to a run', () => {
   test('one tap on Finish ends an interrupted run at its last point', async () => {
     const phone = await launchWithInterruptedRun();
 
-    await phone.press('Finish');
+    await phone.pressControl('Finish');
 
     expect(phone.getScreenName()).toBe('RunSummary');
     expect(getMetric('Time')).toBe('0:10');

@@ -22,8 +22,8 @@ describe('before Start', () => {
     await phone.waitUntilIdle();
     expect(phone.getControl('Start')).toBeDisabled();
 
-    await phone.press('Location consent is off');
-    await phone.press('Give consent');
+    await phone.pressControl('Location consent is off');
+    await phone.pressControl('Give consent');
 
     expect(phone.getControl('Start')).toBeEnabled();
   });
@@ -31,7 +31,7 @@ describe('before Start', () => {
   test('a double tap on Close goes back once', async () => {
     const phone = await launchOnRunScreen();
 
-    await phone.doublePress('Close');
+    await phone.doublePressControl('Close');
 
     expect(phone.getScreenName()).toBe('Home');
   });
@@ -39,8 +39,8 @@ describe('before Start', () => {
   test('a double tap on Start and on the explanation starts one run', async () => {
     const phone = await launchOnRunScreen();
 
-    await phone.doublePress('Start');
-    await phone.doublePress('Continue');
+    await phone.doublePressControl('Start');
+    await phone.doublePressControl('Continue');
 
     expect(phone.permissionRequests.filter((name) => name !== 'notifications')).toEqual([
       'location',
@@ -54,7 +54,7 @@ describe('before Start', () => {
     await phone.changeSettings({ locationPermission: 'precise', hasBackgroundPermission: true });
     phone.storage.failsWrites = true;
 
-    await phone.press('Start');
+    await phone.pressControl('Start');
 
     expect(screen.getByText(/couldn't be saved on this phone/)).toBeOnTheScreen();
     expect(phone.gps.isOn).toBe(false);
@@ -69,8 +69,8 @@ describe('permissions', () => {
     const phone = await launchOnRunScreen();
     phone.promptAnswers.location = answer;
 
-    await phone.press('Start');
-    await phone.doublePress(issueLabel);
+    await phone.pressControl('Start');
+    await phone.doublePressControl(issueLabel);
 
     expect(phone.getOpenRun()).toBeNull();
     expect(phone.openedSettings).toEqual(['app']);
@@ -80,8 +80,8 @@ describe('permissions', () => {
     const phone = await launchOnRunScreen();
     phone.settings.isLocationEnabled = false;
 
-    await phone.press('Start');
-    await phone.press('Location is switched off');
+    await phone.pressControl('Start');
+    await phone.pressControl('Location is switched off');
 
     expect(phone.getOpenRun()).toBeNull();
     expect(phone.openedSettings).toEqual([
@@ -92,7 +92,7 @@ describe('permissions', () => {
   test('removes the issue once location is allowed in the settings', async () => {
     const phone = await launchOnRunScreen();
     phone.promptAnswers.location = 'denied';
-    await phone.press('Start');
+    await phone.pressControl('Start');
 
     await phone.changeSettings({ locationPermission: 'precise' });
 
@@ -114,8 +114,8 @@ describe('permissions', () => {
   test('declining the explanation starts the run without the system prompt', async () => {
     const phone = await launchOnRunScreen();
 
-    await phone.press('Start');
-    await phone.press('Not now');
+    await phone.pressControl('Start');
+    await phone.pressControl('Not now');
 
     expect(screen.getByText('Recording')).toBeOnTheScreen();
     expect(phone.permissionRequests).not.toContain('background');
@@ -126,7 +126,7 @@ describe('permissions', () => {
     await pressFirstStart(phone);
 
     await phone.changeSettings({ locationPermission: 'denied' });
-    await phone.press('Open settings');
+    await phone.pressControl('Open settings');
 
     expect(screen.getByText('Location access is off')).toBeOnTheScreen();
     expect(phone.getOpenRun().status).toBe('recording');
@@ -141,7 +141,7 @@ describe('permissions', () => {
     expect(phone.getOpenRun()).toBeNull();
 
     phone.gps.refusesStart = false;
-    await phone.press('Start');
+    await phone.pressControl('Start');
 
     expect(screen.getByText('Recording')).toBeOnTheScreen();
   });
@@ -165,8 +165,8 @@ describe('battery advice', () => {
     test('opens the setting of each row', async () => {
       const phone = await launchWithRestrictedBattery();
 
-      await phone.press('Battery Saver is on');
-      await phone.press('Battery optimization is on');
+      await phone.pressControl('Battery Saver is on');
+      await phone.pressControl('Battery optimization is on');
 
       expect(phone.openedSettings).toEqual([
         'android.settings.BATTERY_SAVER_SETTINGS',

@@ -46,7 +46,7 @@ async function registerForRace() {
 
 async function openWorkout() {
   await phone.openScreen('ImportWorkout');
-  await phone.press(WORKOUT_LABEL);
+  await phone.pressControl(WORKOUT_LABEL);
 }
 
 describe('the list', () => {
@@ -57,8 +57,8 @@ describe('the list', () => {
       addSession({ id: `session-${dayCount}`, startedAt, endedAt, distanceM: 5000 });
     }
 
-    await phone.press('Dashboard');
-    await phone.press('Import workout');
+    await phone.pressControl('Dashboard');
+    await phone.pressControl('Import workout');
 
     expect(listLabels(/ 2027, /)).toEqual([
       'Fri 5 Mar 2027, 09:00, 5.00 km, 25:00, 5:00 /km',
@@ -71,7 +71,7 @@ describe('the list', () => {
     healthConnectStore.promptAnswers.recordTypes = [];
     await phone.openScreen('ImportWorkout');
 
-    await phone.press('Open settings');
+    await phone.pressControl('Open settings');
 
     expect(phone.openedSettings).toEqual(['androidx.health.ACTION_HEALTH_CONNECT_SETTINGS']);
   });
@@ -102,7 +102,7 @@ describe('a workout with a route', () => {
     addSessionAlongLine(COURSE);
     await openWorkout();
 
-    await phone.press('Import');
+    await phone.pressControl('Import');
 
     expect(screen.getByText('Imported workout')).toBeOnTheScreen();
     expect(screen.getByLabelText('Distance: 3.00 km')).toBeOnTheScreen();
@@ -115,7 +115,7 @@ describe('a workout with a route', () => {
     });
     await openWorkout();
 
-    await phone.press('Import');
+    await phone.pressControl('Import');
 
     expect(screen.getByLabelText('Time: 3:20')).toBeOnTheScreen();
     expect(screen.getByLabelText('Distance: 0.80 km')).toBeOnTheScreen();
@@ -126,8 +126,8 @@ describe('a workout with a route', () => {
     addSessionAlongLine(COURSE);
     await openWorkout();
 
-    await phone.press('Harbour 3K');
-    await phone.press('Import and submit');
+    await phone.pressControl('Harbour 3K');
+    await phone.pressControl('Import and submit');
 
     const { body: ranking } = await server.anonymous.get(`/races/${race.publicSlug}/ranking`);
     expect(ranking.entries).toMatchObject([{ position: 1, status: 'finished' }]);
@@ -138,8 +138,8 @@ describe('a workout with a route', () => {
     addSessionAlongLine(createDetourLine(3000, 2000, 150));
     await openWorkout();
 
-    await phone.press('Harbour 3K');
-    await phone.press('Import and submit');
+    await phone.pressControl('Harbour 3K');
+    await phone.pressControl('Import and submit');
 
     expect(screen.getByText('Checkpoint 2 missing')).toBeOnTheScreen();
   });
@@ -151,7 +151,7 @@ describe('a workout with a route', () => {
     await openWorkout();
     healthConnectStore.promptAnswers.route = true;
 
-    await phone.press('Allow');
+    await phone.pressControl('Allow');
 
     expect(phone.getControl('Harbour 3K')).toBeOnTheScreen();
   });
@@ -161,7 +161,7 @@ describe('a workout with a route', () => {
     await phone.openScreen('ImportWorkout');
     healthConnectStore.sessions = [];
 
-    await phone.press(WORKOUT_LABEL);
+    await phone.pressControl(WORKOUT_LABEL);
 
     expect(screen.getByText("Couldn't read this workout's route.")).toBeOnTheScreen();
     expect(screen.queryByLabelText('Import')).toBeNull();
@@ -188,7 +188,7 @@ describe('a workout without a route', () => {
     addSession({ ...TEN_MINUTES, distanceM: 2000 });
     await openWorkout();
 
-    await phone.press('Import');
+    await phone.pressControl('Import');
 
     expect((await phone.user.get('/challenges')).body).toMatchObject([{ entry: { kmDone: 2 } }]);
   });
@@ -218,7 +218,7 @@ describe('duplicates', () => {
   test('blocks a workout that waits for upload', async () => {
     await openWorkout();
     await phone.setAirplaneMode(true);
-    await phone.press('Import');
+    await phone.pressControl('Import');
 
     await phone.goBack();
 
@@ -227,10 +227,10 @@ describe('duplicates', () => {
 
   test('allows a workout again after its run is deleted', async () => {
     await openWorkout();
-    await phone.press('Import');
+    await phone.pressControl('Import');
 
-    await phone.press('Delete run');
-    await phone.press('Delete');
+    await phone.pressControl('Delete run');
+    await phone.pressControl('Delete');
 
     expect(phone.getControl(WORKOUT_LABEL)).toBeEnabled();
   });

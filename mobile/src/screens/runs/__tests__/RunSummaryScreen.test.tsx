@@ -112,7 +112,7 @@ describe('a race run', () => {
   test('links to the ranking', async () => {
     await openUploadedRun(COURSE, { raceId: (await registerForRace()).id });
 
-    await phone.press('View ranking');
+    await phone.pressControl('View ranking');
 
     expect(phone.getScreenName()).toBe('Ranking');
   });
@@ -169,7 +169,7 @@ describe('upload', () => {
     expect(screen.getByText('Refused')).toBeOnTheScreen();
     phone.network.clearFaults();
 
-    await phone.press('Retry');
+    await phone.pressControl('Retry');
 
     expect(screen.getByText('Uploaded')).toBeOnTheScreen();
   });
@@ -205,9 +205,9 @@ describe('Submit to race', () => {
     const race = await registerForRace('Park 3K');
     await openUploadedRun(COURSE);
 
-    await phone.press('Submit to race');
-    await phone.press('Park 3K');
-    await phone.press('Submit');
+    await phone.pressControl('Submit to race');
+    await phone.pressControl('Park 3K');
+    await phone.pressControl('Submit');
 
     const { body: ranking } = await server.anonymous.get(`/races/${race.publicSlug}/ranking`);
     expect(ranking.entries).toMatchObject([{ status: 'finished' }]);
@@ -217,10 +217,10 @@ describe('Submit to race', () => {
   test('keeps the dialog open with the cause when the request fails', async () => {
     await registerForRace();
     await openUploadedRun(COURSE);
-    await phone.press('Submit to race');
+    await phone.pressControl('Submit to race');
     await phone.setAirplaneMode(true);
 
-    await phone.press('Submit');
+    await phone.pressControl('Submit');
 
     expect(screen.getByText(/can't reach the server/)).toBeOnTheScreen();
     expect(phone.getControl('Submit')).toBeEnabled();
@@ -231,8 +231,8 @@ describe('Delete run', () => {
   test('removes the run from the server and leaves the screen', async () => {
     const { id } = await openUploadedRun(COURSE);
 
-    await phone.press('Delete run');
-    await phone.press('Delete');
+    await phone.pressControl('Delete run');
+    await phone.pressControl('Delete');
 
     expect((await phone.user.get(`/runs/${id}`)).status).toBe(404);
     expect(phone.getScreenName()).toBe('Home');
@@ -241,7 +241,7 @@ describe('Delete run', () => {
   test('says first that an official result stays', async () => {
     await openUploadedRun(COURSE, { raceId: (await registerForRace()).id });
 
-    await phone.press('Delete run');
+    await phone.pressControl('Delete run');
 
     expect(screen.getByText(/^Your official result stays/)).toBeOnTheScreen();
   });

@@ -23,7 +23,7 @@ function uploadRun(distanceM = 1200, raceId?: string) {
 
 async function openSticker({ id }: { id: string }) {
   await phone.openScreen('RunSummary', { runId: id });
-  await phone.press('Make sticker');
+  await phone.pressControl('Make sticker');
   return screen.getByLabelText(/^Sticker:/);
 }
 
@@ -54,7 +54,7 @@ test('shows the official figures of a race run that went on past the finish', as
 test('saves one PNG to photos on a double tap', async () => {
   await openSticker(await uploadRun());
 
-  await phone.doublePress('Save to photos');
+  await phone.doublePressControl('Save to photos');
 
   expect(photoStore.savedUris).toEqual([expect.stringMatching(/\.png$/)]);
   expect(screen.getByText('Saved to your photos.')).toBeOnTheScreen();
@@ -62,9 +62,9 @@ test('saves one PNG to photos on a double tap', async () => {
 
 test('captures the sticker without the backdrop of the preview', async () => {
   await openSticker(await uploadRun());
-  await phone.press('Light photo');
+  await phone.pressControl('Light photo');
 
-  await phone.press('Save to photos');
+  await phone.pressControl('Save to photos');
 
   const { props } = photoStore.capturedViews.get(new File(photoStore.savedUris[0]!).textSync())!;
   expect(props['aria-label']).toMatch(/^Sticker:/);
@@ -75,8 +75,8 @@ test('links to settings when access to photos is denied', async () => {
   photoStore.promptAnswer = false;
   await openSticker(await uploadRun());
 
-  await phone.press('Save to photos');
-  await phone.press('Open settings');
+  await phone.pressControl('Save to photos');
+  await phone.pressControl('Open settings');
 
   expect(phone.openedSettings).toEqual(['app']);
 });
@@ -84,7 +84,7 @@ test('links to settings when access to photos is denied', async () => {
 test('shares the captured PNG', async () => {
   await openSticker(await uploadRun());
 
-  await phone.press('Share');
+  await phone.pressControl('Share');
 
   const [uri, { mimeType }] = shareAsync.mock.lastCall;
   expect([new File(uri).textSync(), mimeType]).toEqual(['png 0', 'image/png']);
@@ -94,7 +94,7 @@ test.each(['deleteTracks', 'signOut', 'deleteAccount'])(
   "%s removes the app's copy of the PNG",
   async (action) => {
     await openSticker(await uploadRun());
-    await phone.press('Save to photos');
+    await phone.pressControl('Save to photos');
 
     void phone.services.accountActions[action]();
     await phone.waitUntilIdle();
